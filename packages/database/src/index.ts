@@ -1,1 +1,3 @@
+export * from "./connection.ts";
+export * from "./migration.ts";
 export * from "./schema/index.ts";

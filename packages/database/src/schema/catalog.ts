@@ -80,3 +80,11 @@ export const units = pgTable(
     ),
   ],
 );
+
+/**
+ * One row. A trigger replaces its value in every transaction that writes to complexes or units.
+ * The value is random, not a counter, so that restoring a backup cannot repeat an earlier one.
+ */
+export const catalogVersion = pgTable("catalog_version", {
+  value: uuid().primaryKey().defaultRandom(),
+});

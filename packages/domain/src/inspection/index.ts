@@ -1,1 +1,3 @@
 export * from "./completion.ts";
+export * from "./itemMerge.ts";
+export * from "./remarkMerge.ts";
