@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../theme";
+import { commonStyles } from "./commonStyles";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface FormFieldProps {
+  label: string;
+  /** Shown opposite the label, for example "Required". */
+  hint?: string;
+  error?: string | null;
+  children: ReactNode;
+}
+
+export function FormField({ label, hint, error, children }: FormFieldProps) {
+  return (
+    <View style={styles.field}>
+      <View style={commonStyles.spacedRow}>
+        <Text weight="semibold" style={commonStyles.shrink}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="metadata" color="textSecondary">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      {error ? (
+        <View role="alert" aria-live="polite" style={commonStyles.row}>
+          <Icon name="alert-circle" size={16} color="errorFill" />
+          <Text
+            variant="metadata"
+            weight="medium"
+            color="error"
+            style={commonStyles.fill}
+          >
+            {error}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+interface LoadFailureProps {
+  isOffline: boolean;
+  /** Replaces the general explanation of the offline state. */
+  offlineMessage?: string;
+  isRetrying?: boolean;
+  onRetry: () => void;
+}
+
+/** Shown when a request failed and no earlier data exists. */
+export function LoadFailure({
+  isOffline,
+  offlineMessage,
+  isRetrying,
+  onRetry,
+}: LoadFailureProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={isOffline ? "offline" : "construct-outline"}
+      title={t(isOffline ? "common.noConnection" : "common.loadFailed")}
+      message={
+        isOffline
+          ? (offlineMessage ?? t("common.noConnectionHelp"))
+          : t("common.loadFailedHelp")
+      }
+    >
+      <Button
+        label={t("common.retry")}
+        icon="refresh"
+        isBusy={isRetrying}
+        onPress={onRetry}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,92 @@
+import { Image, type ImageProps } from "expo-image";
+import { useState } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useReconnectCount } from "../../hooks/useReconnectCount";
+import { colors, spacing } from "../../theme";
+import { commonStyles } from "./commonStyles";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface PictureProps extends Pick<ImageProps, "contentFit" | "onLoad"> {
+  /** Null shows the placeholder. */
+  uri: string | null;
+  /** Loaded when uri fails: a thumbnail may be in the disk cache while the full image is not. */
+  fallbackUri?: string | null;
+  /** Omit for a decorative image. */
+  label?: string;
+  placeholderText?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A disk-cached image with a placeholder. A failed image is requested again on reconnect. */
+export function Picture({
+  uri,
+  fallbackUri,
+  label = "",
+  placeholderText,
+  contentFit = "cover",
+  onLoad,
+  style,
+}: PictureProps) {
+  const reconnectCount = useReconnectCount();
+  // Keyed by URI, because lists recycle this component for other images.
+  const [reconnectCountByFailedUri, setReconnectCountByFailedUri] = useState<
+    Record<string, number>
+  >({});
+  const shownUri = [uri, fallbackUri].find(
+    (candidate) =>
+      candidate && reconnectCountByFailedUri[candidate] !== reconnectCount,
+  );
+
+  if (!shownUri) {
+    return (
+      <View
+        style={[commonStyles.centered, styles.frame, style, styles.placeholder]}
+      >
+        <Icon name="image-outline" size={26} color="textPlaceholder" />
+        {placeholderText ? (
+          <Text variant="caption" color="textSecondary" align="center">
+            {placeholderText}
+          </Text>
+        ) : null}
+      </View>
+    );
+  }
+  return (
+    <View
+      style={[
+        styles.frame,
+        contentFit === "cover" && styles.photoBackground,
+        style,
+      ]}
+    >
+      <Image
+        source={{ uri: shownUri }}
+        recyclingKey={shownUri}
+        cachePolicy="memory-disk"
+        contentFit={contentFit}
+        accessible={label !== ""}
+        accessibilityLabel={label}
+        style={commonStyles.fill}
+        onLoad={onLoad}
+        onError={() =>
+          setReconnectCountByFailedUri((counts) => ({
+            ...counts,
+            [shownUri]: reconnectCount,
+          }))
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+  photoBackground: { backgroundColor: colors.surfaceMuted },
+  placeholder: {
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderWidth: 0,
+    backgroundColor: colors.surfaceMuted,
+  },
+});

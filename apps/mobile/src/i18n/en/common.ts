@@ -1,0 +1,35 @@
+export const common = {
+  appName: "Novosel",
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  retry: "Retry",
+  loading: "Loading",
+  offlineBanner: "Offline, data as of {{fetchedAt}}",
+  noConnection: "No connection",
+  noConnectionHelp:
+    "Connect once to load this screen. After that it stays available offline.",
+  loadFailed: "Could not load",
+  loadFailedHelp: "The server is having trouble. Try again in a moment.",
+  saveFailed: "Could not save. Free up some space on the phone and try again.",
+  crash: {
+    title: "Something went wrong",
+    message: "Your saved work is safe on this phone. Restart to carry on.",
+    restart: "Restart",
+  },
+  language: {
+    title: "Language",
+    system: "Automatic",
+    en: "English",
+    ru: "Русский",
+  },
+  tabs: {
+    inspections: "Inspections",
+    team: "Team",
+    catalog: "Catalogue",
+    saved: "Saved",
+    compare: "Compare",
+  },
+  role: { inspector: "Inspector", head: "Head" },
+  severity: { minor: "Minor", major: "Major", critical: "Critical" },
+} as const;

@@ -1,0 +1,22 @@
+export const format = {
+  price: "{{value}}\u00a0₽",
+  priceInMillions: "{{value}}M\u00a0₽",
+  priceInThousands: "{{value}}K\u00a0₽",
+  pricePerM2: "{{value}}\u00a0₽/m²",
+  area: "{{value}}\u00a0m²",
+  quarter: "Q{{quarter}}\u00a0{{year}}",
+  pastQuarter: "Ready · {{quarter}}",
+  unitType: {
+    apartment: "Apartment",
+    commercial: "Commercial",
+    parking: "Parking space",
+    storage: "Storage room",
+    hotel: "Hotel room",
+  },
+  studio: "Studio",
+  apartmentWithRooms: "{{rooms}}-room apartment",
+  building: "Building {{name}}",
+  section: "Section {{name}}",
+  floor: "Floor {{floor}}",
+  floorOfCount: "Floor {{floor}} of {{floorCount}}",
+} as const;
