@@ -103,8 +103,9 @@ CREATE TABLE "item_results" (
 	CONSTRAINT "item_results_flags_check" CHECK ("item_results"."state" = 'defect' or "item_results"."defect_flags" = '[]')
 );
 --> statement-breakpoint
-CREATE TABLE "photo_deletions" (
-	"remote_key" uuid PRIMARY KEY NOT NULL
+CREATE TABLE "deleted_photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"remote_key" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "remark_photos" (
@@ -203,5 +204,6 @@ CREATE INDEX "inspections_unit_index" ON "inspections" USING btree ("unit_id");-
 CREATE UNIQUE INDEX "inspections_open_unit_unique" ON "inspections" USING btree ("unit_id") WHERE "inspections"."completed_at" is null;--> statement-breakpoint
 CREATE INDEX "inspections_inspector_index" ON "inspections" USING btree ("inspector_id","completed_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_team_index" ON "inspections" USING btree ("team_id","completed_at","id");--> statement-breakpoint
+CREATE INDEX "deleted_photos_pending_index" ON "deleted_photos" USING btree ("remote_key") WHERE "deleted_photos"."remote_key" is not null;--> statement-breakpoint
 CREATE INDEX "remark_photos_remark_index" ON "remark_photos" USING btree ("remark_id");--> statement-breakpoint
 CREATE INDEX "staff_members_team_index" ON "staff_members" USING btree ("team_id");

@@ -32,7 +32,7 @@ CREATE TRIGGER remarks_count_delete AFTER DELETE ON remarks REFERENCING OLD TABL
 --> statement-breakpoint
 CREATE FUNCTION queue_photo_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO photo_deletions (remote_key) VALUES (OLD.remote_key) ON CONFLICT DO NOTHING;
+  INSERT INTO deleted_photos (id, remote_key) VALUES (OLD.id, OLD.remote_key) ON CONFLICT DO NOTHING;
   RETURN NULL;
 END $$;
 --> statement-breakpoint

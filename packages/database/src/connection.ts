@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import pg from "pg";
@@ -12,17 +13,21 @@ export type QueryExecutor = Database | Transaction;
 export interface ConnectionOptions {
   /** Defaults to 10. */
   poolSize?: number;
+  /** Limits each query and each pause within a transaction. Defaults to no limit. */
+  timeoutMs?: number;
 }
 
 /** Connections open on demand, so an unreachable server fails the first query, not this call. */
 export function connectDatabase(
   databaseUrl: string,
-  { poolSize = 10 }: ConnectionOptions = {},
+  { poolSize = 10, timeoutMs }: ConnectionOptions = {},
 ): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
     keepAlive: true,
   });
   // A lost connection fails the query in flight and leaves the pool. Its "error" event adds
@@ -57,11 +62,14 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle({ client, casing: CASING }).transaction(
-      action,
-      config,
-    );
-  } finally {
+    const session = drizzle({ client, casing: CASING });
+    const result = await session.transaction(action, config);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the connection may still be inside the transaction, so it is not reused.
+    const shouldDestroy = error instanceof DrizzleQueryError;
+    client.release(shouldDestroy);
+    throw error;
   }
 }

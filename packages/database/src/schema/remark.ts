@@ -73,7 +73,16 @@ export const remarkPhotos = pgTable(
   (table) => [index("remark_photos_remark_index").on(table.remarkId)],
 );
 
-/** Files that remain to be deleted from media storage. A trigger adds each detached photo. */
-export const photoDeletions = pgTable("photo_deletions", {
-  remoteKey: uuid().primaryKey(),
-});
+/**
+ * Received photos that were detached, which is final. A trigger adds the rows, and remoteKey is
+ * cleared once the file has been deleted from media storage.
+ */
+export const deletedPhotos = pgTable(
+  "deleted_photos",
+  { id: uuid().primaryKey(), remoteKey: uuid() },
+  (table) => [
+    index("deleted_photos_pending_index")
+      .on(table.remoteKey)
+      .where(sql`${table.remoteKey} is not null`),
+  ],
+);

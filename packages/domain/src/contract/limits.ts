@@ -12,3 +12,6 @@ export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_PHOTO_SIDE = 2048;
 
 export const MAX_PAGE_SIZE = 100;
+
+/** Applies to the ids of checklist templates and their items. */
+export const MAX_CHECKLIST_ID_LENGTH = 200;

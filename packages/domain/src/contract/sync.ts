@@ -84,6 +84,8 @@ export const syncResultSchema = z.object({
   status: z.enum(SYNC_RESULT_STATUSES),
   /** An ErrorCode. Typed as a string so that an installed app accepts codes added later. */
   code: z.string().optional(),
+  /** For developers: names the field of an operation that failed validation. */
+  message: z.string().optional(),
 });
 export type SyncResult = z.infer<typeof syncResultSchema>;
 

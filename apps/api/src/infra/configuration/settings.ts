@@ -1,13 +1,14 @@
 import { isIP, isPort, isURL } from "class-validator";
 import { IANAZone } from "luxon";
 import type { MediaSettings } from "../media/createMediaStorage.ts";
+import { StartupError } from "../startupError.ts";
 
 const MIN_JWT_SECRET_LENGTH = 32;
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 
 export type Environment = Readonly<Record<string, string | undefined>>;
 
-export class SettingsError extends Error {}
+export class SettingsError extends StartupError {}
 
 /** An abstract class, so that it is also the injection token. */
 export abstract class ApiConfiguration {

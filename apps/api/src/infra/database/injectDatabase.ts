@@ -1,0 +1,5 @@
+import { Inject } from "@nestjs/common";
+
+export const DATABASE = Symbol("Database");
+
+export const InjectDatabase = () => Inject(DATABASE);

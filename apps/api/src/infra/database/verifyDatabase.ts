@@ -1,0 +1,27 @@
+import {
+  countPendingMigrations,
+  type Database,
+  redactDatabaseUrl,
+} from "@novosel/database";
+import { StartupError } from "../startupError.ts";
+import { getErrorCode } from "./databaseErrors.ts";
+
+/** Rejects unless the database is reachable and has every migration of this release. */
+export async function verifyDatabase(
+  database: Database,
+  databaseUrl: string,
+): Promise<void> {
+  const address = redactDatabaseUrl(databaseUrl);
+  const pendingCount = await countPendingMigrations(database).catch(
+    (error: Error) => {
+      throw new StartupError(
+        `Cannot use the database at ${address} (${error.message || getErrorCode(error)}): check DATABASE_URL and that PostgreSQL is running`,
+      );
+    },
+  );
+  if (pendingCount > 0) {
+    throw new StartupError(
+      `The database at ${address} has ${pendingCount} pending migration(s): run "npm run admin -- migrate"`,
+    );
+  }
+}
