@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useCurrentStaff } from "../../store/workspace";
+import { sizes } from "../../theme";
+import { Avatar, commonStyles, Touchable } from "../ui";
+import { AccountSheet } from "./AccountSheet";
+
+/** The staff member's avatar, which opens the account sheet. A guest sees nothing. */
+export function AccountButton() {
+  const { t } = useTranslation();
+  const staff = useCurrentStaff();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (staff === null) return null;
+  return (
+    <>
+      <Touchable
+        aria-label={t("account.open", { name: staff.name })}
+        onPress={() => setIsSheetOpen(true)}
+        style={[commonStyles.centered, styles.button]}
+      >
+        <Avatar name={staff.name} isFilled />
+      </Touchable>
+      <AccountSheet
+        staff={staff}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: sizes.touchTarget, height: sizes.inspectionTouchTarget },
+});

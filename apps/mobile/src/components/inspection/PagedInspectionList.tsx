@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { colors, spacing } from "../../theme";
+import { Banner } from "../ui";
+import { type EmptyMessageContent, InspectionList } from "./InspectionList";
+import {
+  type PageResourceGetter,
+  usePagedInspections,
+} from "./usePagedInspections";
+import { useRefreshOnCompletion } from "./useRefreshOnCompletion";
+
+interface PagedInspectionListProps {
+  getPageResource: PageResourceGetter;
+  header?: ReactNode;
+  emptyMessage: EmptyMessageContent;
+  isInspectorShown?: boolean;
+  /** Refreshes the header's own data when the list is pulled down. Must not reject. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function PagedInspectionList({
+  getPageResource,
+  onRefresh,
+  ...listProps
+}: PagedInspectionListProps) {
+  const { t } = useTranslation();
+  const { firstPage, inspections, nextPageStatus, loadNextPage } =
+    usePagedInspections(getPageResource);
+  const { data, fetchedAt, failure, refresh } = firstPage;
+  useRefreshOnCompletion(refresh);
+
+  const footerByStatus = {
+    idle: null,
+    loading: (
+      <ActivityIndicator
+        aria-label={t("common.loading")}
+        color={colors.navy}
+        style={styles.footer}
+      />
+    ),
+    failed: (
+      <Banner
+        isInset
+        tone="warning"
+        icon="cloud-offline-outline"
+        message={t("inspection.nextPageFailed")}
+        action={{ label: t("common.retry"), onPress: loadNextPage }}
+        style={styles.footer}
+      />
+    ),
+  };
+
+  return (
+    <InspectionList
+      {...listProps}
+      inspections={data ? inspections : null}
+      fetchedAt={fetchedAt ?? null}
+      failure={
+        failure ? (failure.kind === "offline" ? "offline" : "error") : null
+      }
+      refresh={() => Promise.all([refresh(), onRefresh?.()])}
+      footer={footerByStatus[nextPageStatus]}
+      onEndReached={loadNextPage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: spacing.lg, marginHorizontal: spacing.gutter },
+});

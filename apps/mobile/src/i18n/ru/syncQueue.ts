@@ -1,0 +1,75 @@
+import type { syncQueue as english } from "../en/syncQueue";
+import type { RussianTranslation } from "../russianTranslation";
+
+export const syncQueue: RussianTranslation<typeof english> = {
+  title: "Очередь отправки",
+  open_one: "Очередь отправки: {{count}} изменение",
+  open_few: "Очередь отправки: {{count}} изменения",
+  open_many: "Очередь отправки: {{count}} изменений",
+  open_other: "Очередь отправки: {{count}} изменения",
+  lastSyncedToday: "Обновлено сегодня в {{time}}",
+  lastSynced: "Обновлено {{dateTime}}",
+  online: "В сети",
+  offline: "Нет сети",
+  group: {
+    failed: "Требуют внимания",
+    uploading: "Отправляются",
+    waiting: "Ожидают",
+  },
+  status: {
+    waiting: "Ждёт отправки",
+    rejected: "Отклонено",
+    superseded: "Не принято",
+    uploadFailed: "Ошибка",
+  },
+  entry: {
+    items: {
+      ok_one: "{{count}} пункт: «Норма»",
+      ok_few: "{{count}} пункта: «Норма»",
+      ok_many: "{{count}} пунктов: «Норма»",
+      ok_other: "{{count}} пункта: «Норма»",
+      defect_one: "{{count}} пункт: «Дефект»",
+      defect_few: "{{count}} пункта: «Дефект»",
+      defect_many: "{{count}} пунктов: «Дефект»",
+      defect_other: "{{count}} пункта: «Дефект»",
+      unchecked_one: "Снята {{count}} отметка",
+      unchecked_few: "Сняты {{count}} отметки",
+      unchecked_many: "Снято {{count}} отметок",
+      unchecked_other: "Сняты {{count}} отметки",
+    },
+    remarkAdded: "{{remark}} добавлено",
+    remarkEdited: "{{remark}} изменено",
+    remarkDeleted: "{{remark}} удалено",
+    remark: "Замечание",
+    numberedRemark: "Замечание {{remarkNumber}}",
+    completion: "Завершение осмотра",
+    photo: "Фото",
+    remarkPhoto: "Фото к замечанию {{remarkNumber}}",
+    unreadableRecord: "Нечитаемые данные осмотра",
+  },
+  moreItems_one: "и ещё {{count}} пункт",
+  moreItems_few: "и ещё {{count}} пункта",
+  moreItems_many: "и ещё {{count}} пунктов",
+  moreItems_other: "и ещё {{count}} пункта",
+  responsible: "Ответственный: {{name}}",
+  uploadedSize: "{{sent}} из {{total}} МБ",
+  nextAttemptInSeconds: "повтор через {{seconds}} с",
+  nextAttemptInMinutes: "повтор через {{minutes}} мин",
+  reason: {
+    photo_file_missing:
+      "Файла этого фото больше нет на телефоне. Сделайте снимок заново.",
+    upload_failed: "Отправить не удалось пять раз. Фото осталось на телефоне.",
+    recovered_change:
+      "Это изменение восстановлено из старых данных на телефоне. «Повторить» отправит его.",
+    unreadableRecord:
+      "Эта версия приложения не может прочитать часть сохранённой работы. Она осталась на телефоне: обновите приложение.",
+  },
+  discard: "Удалить",
+  discardTitle: "Удалить это изменение?",
+  discardMessage:
+    "«{{entry}}» будет удалено с телефона и не попадёт на сервер. Отменить это нельзя.",
+  emptyTitle: "Всё отправлено",
+  emptyMessage: "Все отметки, замечания и фото дошли до сервера.",
+  caption: "Изменения хранятся на телефоне до отправки",
+  syncNow: "Отправить сейчас",
+};
