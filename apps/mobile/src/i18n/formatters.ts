@@ -1,6 +1,6 @@
-import { ERROR_CODES } from "@novosel/domain";
 import type { i18n } from "i18next";
 import { createDateFormatters } from "./dateFormatters";
+import { errors } from "./en/errors";
 import { createNumberFormatters } from "./numberFormatters";
 import { createUnitFormatters } from "./unitFormatters";
 
@@ -23,11 +23,9 @@ function createFormatters(instance: i18n) {
   const locale = instance.language === "ru" ? "ru-RU" : "en-GB";
   const t = instance.getFixedT(instance.language);
 
-  /** Explains an error code of the API in the user's words. */
+  /** Explains an error code of the API or the outbox in the user's words. */
   function formatErrorCode(code: string | null | undefined): string {
-    return t(
-      `errors.${ERROR_CODES.find((knownCode) => knownCode === code) ?? "unknown"}`,
-    );
+    return t(`errors.${isKnownErrorCode(code) ? code : "unknown"}`);
   }
 
   return {
@@ -36,4 +34,10 @@ function createFormatters(instance: i18n) {
     ...createUnitFormatters(t),
     formatErrorCode,
   };
+}
+
+function isKnownErrorCode(
+  code: string | null | undefined,
+): code is keyof typeof errors {
+  return typeof code === "string" && code in errors;
 }

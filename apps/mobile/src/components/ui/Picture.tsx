@@ -7,7 +7,10 @@ import { commonStyles } from "./commonStyles";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-interface PictureProps extends Pick<ImageProps, "contentFit" | "onLoad"> {
+export interface PictureProps extends Pick<
+  ImageProps,
+  "contentFit" | "allowDownscaling" | "onLoad" | "onError"
+> {
   /** Null shows the placeholder. */
   uri: string | null;
   /** Loaded when uri fails: a thumbnail may be in the disk cache while the full image is not. */
@@ -25,8 +28,9 @@ export function Picture({
   label = "",
   placeholderText,
   contentFit = "cover",
-  onLoad,
+  onError,
   style,
+  ...imageProps
 }: PictureProps) {
   const reconnectCount = useReconnectCount();
   // Keyed by URI, because lists recycle this component for other images.
@@ -68,13 +72,14 @@ export function Picture({
         accessible={label !== ""}
         accessibilityLabel={label}
         style={commonStyles.fill}
-        onLoad={onLoad}
-        onError={() =>
+        {...imageProps}
+        onError={(event) => {
           setReconnectCountByFailedUri((counts) => ({
             ...counts,
             [shownUri]: reconnectCount,
-          }))
-        }
+          }));
+          onError?.(event);
+        }}
       />
     </View>
   );

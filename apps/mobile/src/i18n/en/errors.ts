@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@novosel/domain";
+import type { LocalErrorCode } from "../../offline/errors";
 
 export const errors = {
   unknown: "The server refused this request. Try again, or update the app.",
@@ -39,4 +40,9 @@ export const errors = {
   photo_not_attached: "This photo is no longer attached to its remark.",
   photo_too_large: "This photo is too large to send.",
   invalid_photo: "The server could not read this photo.",
-} as const satisfies Record<ErrorCode | "unknown", string>;
+  photo_file_missing:
+    "This photo's file is no longer on the phone. Remove it and take it again.",
+  upload_failed: "This photo could not be sent after five attempts.",
+  recovered_change:
+    "This change was recovered from the phone's storage. Retry to send it.",
+} as const satisfies Record<ErrorCode | LocalErrorCode | "unknown", string>;
