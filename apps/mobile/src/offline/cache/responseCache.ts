@@ -1,12 +1,11 @@
 import { Mutex } from "async-mutex";
 import { z } from "zod";
 import type { KeyValueStorage } from "../../device/keyValueStorage";
+import { splitIntoChunks } from "../splitIntoChunks";
 
 const KEY_PREFIX = "cache/";
 const INDEX_KEY = `${KEY_PREFIX}index`;
 
-/** Android reads at most 2 MB per value, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
-const CHUNK_LENGTH = 500_000;
 const DEFAULT_MAX_TOTAL_LENGTH = 20_000_000;
 
 const indexSchema = z.object({
@@ -164,17 +163,4 @@ export class ResponseCache {
         await this.storage.removeItem(key);
     }
   }
-}
-
-/** Never splits a surrogate pair: native storage would replace each half. */
-function splitIntoChunks(text: string): string[] {
-  const chunks: string[] = [];
-  for (let start = 0; start < text.length;) {
-    const endsInsidePair =
-      (text.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
-    const end = start + CHUNK_LENGTH + (endsInsidePair ? 1 : 0);
-    chunks.push(text.slice(start, end));
-    start = end;
-  }
-  return chunks;
 }
