@@ -1,0 +1,15 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { SettingsError } from "../infra/configuration/settings.ts";
+import { CommandError, getErrorMessage } from "./errors.ts";
+
+/** Returns one line for an expected failure and the stack trace for a defect. */
+export function describeError(error: unknown): string {
+  if (error instanceof CommandError || error instanceof SettingsError) {
+    return error.message;
+  }
+  // Its own message lists every query parameter, which may include a password hash.
+  if (error instanceof DrizzleQueryError) {
+    return `Database error: ${getErrorMessage(error.cause)}`;
+  }
+  return (error instanceof Error && error.stack) || String(error);
+}

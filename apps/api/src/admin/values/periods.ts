@@ -1,0 +1,76 @@
+import { DateTime } from "luxon";
+import { InvalidValueError } from "../errors.ts";
+import { type Cell, foldText, formatCell, normalizeKeyword } from "./text.ts";
+
+const ROMAN_QUARTERS = ["i", "ii", "iii", "iv"];
+const COMPLETED_KEYWORDS = [
+  "сдан",
+  "сдана",
+  "сдано",
+  "домсдан",
+  "готов",
+  "ready",
+  "completed",
+];
+
+const QUARTER = "(?<quarter>[1-4]|iv|i{1,3})(?:st|nd|rd|th|ый|ой|ий|й)?";
+const QUARTER_WORD = "(?:quarter|qtr|q|квартал|кв)";
+const YEAR = "(?<year>(?:19|20)?\\d\\d)(?:года|год|г)?";
+const FULL_YEAR = "(?<year>(?:19|20)\\d\\d)(?:года|год|г)?";
+/** These match the output of normalizeKeyword, which has no spaces or punctuation. */
+const QUARTER_PATTERNS = [
+  `${FULL_YEAR}${QUARTER_WORD}${QUARTER}`,
+  `${FULL_YEAR}${QUARTER}${QUARTER_WORD}`,
+  `${QUARTER}${QUARTER_WORD}(?:of)?${YEAR}`,
+  `${QUARTER_WORD}${QUARTER}${YEAR}`,
+].map((pattern) => new RegExp(`^${pattern}$`));
+
+/** Formats such as "1/2/2027" are absent because their order of day and month is ambiguous. */
+const DATE_FORMATS = ["yyyy-MM-dd", "d.M.yyyy", "LLLL yyyy", "LLL yyyy"];
+/** "3.2027" is a month in a month column, but may be a quarter in a quarter column. */
+const MONTH_FORMATS = [
+  "yyyy-M",
+  "yyyy/M",
+  "M.yyyy",
+  "M/yyyy",
+  "LLL-yy",
+  "LLLyy",
+];
+
+/** Returns "YYYY-Qn", or null for a word such as "ready", which names no quarter. */
+export function parseCompletionQuarter(cell: Cell): string | null {
+  const keyword = normalizeKeyword(formatCell(cell));
+  if (COMPLETED_KEYWORDS.includes(keyword)) return null;
+
+  for (const pattern of QUARTER_PATTERNS) {
+    const { year, quarter } = pattern.exec(keyword)?.groups ?? {};
+    if (year && quarter) {
+      const quarterNumber = ROMAN_QUARTERS.indexOf(quarter) + 1 || quarter;
+      return `${year.padStart(4, "20")}-Q${quarterNumber}`;
+    }
+  }
+  const date = parseDate(cell, DATE_FORMATS);
+  if (date) return `${date.year}-Q${date.quarter}`;
+
+  throw new InvalidValueError(
+    'expected a quarter from 1 to 4 and a year, such as 2027-Q3 or "3 кв. 2027"',
+  );
+}
+
+/** Returns "YYYY-MM". */
+export function parseMonth(cell: Cell): string {
+  const date = parseDate(cell, [...MONTH_FORMATS, ...DATE_FORMATS]);
+  if (!date) throw new InvalidValueError("expected a month, such as 2027-01");
+  return date.toFormat("yyyy-MM");
+}
+
+function parseDate(cell: Cell, formats: string[]): DateTime | undefined {
+  const text = foldText(formatCell(cell)).replace(/\s*(года|г\.?)$/, "");
+  for (const locale of ["en", "ru"]) {
+    for (const format of formats) {
+      const date = DateTime.fromFormat(text, format, { locale, zone: "utc" });
+      if (date.year >= 1900 && date.year < 2100) return date;
+    }
+  }
+  return undefined;
+}
