@@ -6,13 +6,13 @@ const BRAND_COLOR = "#1e3a8a";
 
 /** Only a development build may use HTTP. The Expo CLI sets NODE_ENV; unset counts as a release. */
 function readApiBaseUrl(): string {
-  const { API_BASE_URL = "", NODE_ENV } = process.env;
+  const value = process.env.API_BASE_URL ?? "";
   const protocols =
-    NODE_ENV === "development" ? ["https:", "http:"] : ["https:"];
-  const url = URL.parse(API_BASE_URL);
+    process.env.NODE_ENV === "development" ? ["https:", "http:"] : ["https:"];
+  const url = URL.parse(value);
   if (url === null || !protocols.includes(url.protocol)) {
     throw new Error(
-      `Invalid API_BASE_URL "${API_BASE_URL}": expected a URL that starts with ${protocols.map((protocol) => `${protocol}//`).join(" or ")}`,
+      `Invalid API_BASE_URL "${value}": expected a URL that starts with ${protocols.map((protocol) => `${protocol}//`).join(" or ")}`,
     );
   }
   return url.origin + url.pathname.replace(/\/+$/, "");
