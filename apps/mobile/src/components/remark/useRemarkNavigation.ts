@@ -1,0 +1,56 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { useEditErrorFormatter } from "../../hooks/useEditFeedback";
+import { EditRefusedError } from "../../offline/errors";
+import { useWorkspace } from "../../store/workspace";
+import { useShowToast } from "../ui";
+import type { Point } from "../viewer/zoomGeometry";
+
+/** Opens the editor. It edits a stored draft, so each function starts one first. */
+export function useRemarkNavigation(inspectionId: string) {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const showToast = useShowToast();
+  const formatEditError = useEditErrorFormatter();
+
+  return useMemo(() => {
+    const showError = (error: unknown) =>
+      showToast({ message: formatEditError(error) });
+
+    /** Two editors must not share a draft, so an editor that is already open is returned to. */
+    function showEditor(remarkId: string) {
+      const routes = navigation.getState()?.routes ?? [];
+      const editorIndex = routes.findIndex(
+        ({ name, params }) =>
+          name === "RemarkEditor" &&
+          params &&
+          "remarkId" in params &&
+          params.remarkId === remarkId,
+      );
+      const coveringCount = routes.length - 1 - editorIndex;
+      if (editorIndex === -1)
+        navigation.navigate("RemarkEditor", { inspectionId, remarkId });
+      else if (coveringCount > 0)
+        navigation.dispatch(StackActions.pop(coveringCount));
+    }
+
+    function openNewRemark(itemId: string, planPoint?: Point) {
+      const pin = planPoint && { planX: planPoint.x, planY: planPoint.y };
+      workspace
+        .startRemarkDraft(inspectionId, { itemId, ...pin })
+        .then(showEditor, showError);
+    }
+
+    /** A remark that the user may not edit gets no draft, and opens read-only. */
+    function openRemark(remarkId: string) {
+      void workspace
+        .startRemarkDraft(inspectionId, { remarkId })
+        .catch((error: unknown) => {
+          if (!(error instanceof EditRefusedError)) showError(error);
+        })
+        .then(() => showEditor(remarkId));
+    }
+
+    return { openNewRemark, openRemark };
+  }, [formatEditError, inspectionId, navigation, showToast, workspace]);
+}

@@ -1,0 +1,5 @@
+export type RemarkRouteParams = {
+  RemarkEditor: { inspectionId: string; remarkId: string };
+  PlanView: { inspectionId: string };
+};
+export const remarkRoutes = null;
