@@ -37,7 +37,7 @@ export function PreviewShell({ apiBaseUrl }: PreviewShellProps) {
       <iframe
         ref={frameRef}
         title="Novosel"
-        src={window.location.href}
+        src={`${window.location.pathname}?${new URLSearchParams({ api: apiBaseUrl })}`}
         style={SCREEN_SIZES[screenName]}
       />
       <aside>
