@@ -1,0 +1,89 @@
+import { sortRewards, type StaffReward, sumRewards } from "@novosel/domain";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import type { ResourceState } from "../../hooks/useResource";
+import { spacing } from "../../theme";
+import { Banner } from "../ui";
+import { RowsSkeleton } from "./DashboardSkeleton";
+import { RateNote } from "./RateNote";
+import { RetryBanner } from "./RetryBanner";
+import { RewardCard } from "./RewardCard";
+import { RewardRow, RewardTableHeader } from "./RewardRow";
+
+interface RewardTableProps {
+  rewards: ResourceState<StaffReward[]>;
+  /** Stays usable while a month is loading or has failed. */
+  monthSwitcher: ReactElement;
+  footer: ReactElement | null;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** One month's total, rate and rewards per employee. */
+export function RewardTable({
+  rewards,
+  monthSwitcher,
+  footer,
+  onRefresh,
+}: RewardTableProps) {
+  const { data, failure, refresh } = rewards;
+  const { t } = useTranslation();
+  const pullToRefresh = usePullToRefresh(onRefresh);
+  const rows = useMemo(() => sortRewards(data ?? []), [data]);
+  const summary = data && sumRewards(data);
+  const maxReward = rows[0]?.reward ?? 0;
+
+  return (
+    <FlashList
+      {...pullToRefresh}
+      data={rows}
+      keyExtractor={({ staff }) => staff.id}
+      renderItem={({ item }) => <RewardRow row={item} maxReward={maxReward} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RewardCard
+            header={monthSwitcher}
+            rewardLabel={t("team.totalReward")}
+            summary={summary}
+          />
+          {!summary && !failure && <RowsSkeleton rowCount={4} />}
+          {!summary && failure && (
+            <RetryBanner
+              message={t(
+                failure.kind === "offline"
+                  ? "team.monthOffline"
+                  : "common.loadFailedHelp",
+              )}
+              failure={failure}
+              onRetry={refresh}
+            />
+          )}
+          {summary && <RateNote rate={summary.rate} />}
+          {summary?.completedCount === 0 && (
+            <Banner
+              isInset
+              tone="brand"
+              icon="calendar-clear-outline"
+              message={t("team.noWork")}
+            />
+          )}
+          {summary && <RewardTableHeader />}
+        </View>
+      }
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  header: { gap: spacing.md },
+});
