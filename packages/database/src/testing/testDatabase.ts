@@ -8,11 +8,19 @@ import {
 } from "../connection.ts";
 import { getMigrationHashes, migrateDatabase } from "../migration.ts";
 
-const SERVER_URL =
+export const SERVER_URL =
   process.env.DATABASE_URL ??
   "postgres://postgres:postgres@127.0.0.1:5432/novosel_dev";
 
+export interface TestDatabaseOptions {
+  isMigrated?: boolean;
+  /** Clones this database, which must have no open connection, instead of the migrated template. */
+  templateName?: string;
+  poolSize?: number;
+}
+
 export interface TestDatabase {
+  name: string;
   url: string;
   database: Database;
   /** Closes the pool and drops the database. */
@@ -22,19 +30,20 @@ export interface TestDatabase {
 /** Creates a database of its own on the server of DATABASE_URL, whose database it never opens. */
 export async function createTestDatabase({
   isMigrated = true,
+  templateName,
   poolSize = 5,
-} = {}): Promise<TestDatabase> {
+}: TestDatabaseOptions = {}): Promise<TestDatabase> {
   const name = `novosel_test_${randomBytes(8).toString("hex")}`;
   await runOnServer(async (client) => {
-    const templateName = isMigrated
-      ? await ensureTemplate(client)
-      : "template0";
-    await client.query(`create database ${name} template ${templateName}`);
+    const sourceName =
+      templateName ?? (isMigrated ? await ensureTemplate(client) : "template0");
+    await client.query(`create database ${name} template ${sourceName}`);
   });
 
   const url = buildDatabaseUrl(name);
   const database = connectDatabase(url, { poolSize });
   return {
+    name,
     url,
     database,
     async drop() {
