@@ -1,4 +1,7 @@
 import { SignInScreen } from "../screens/account/SignInScreen";
+import { CompleteInspectionScreen } from "../screens/inspection/CompleteInspectionScreen";
+import { InspectionScreen } from "../screens/inspection/InspectionScreen";
+import { SyncQueueScreen } from "../screens/inspection/SyncQueueScreen";
 import { RootStack } from "./rootStack";
 
 export type InspectionRouteParams = {
@@ -16,4 +19,13 @@ export const guestRoutes = (
   />
 );
 
-export const inspectionRoutes = null;
+export const inspectionRoutes = (
+  <>
+    <RootStack.Screen name="Inspection" component={InspectionScreen} />
+    <RootStack.Screen
+      name="CompleteInspection"
+      component={CompleteInspectionScreen}
+    />
+    <RootStack.Screen name="SyncQueue" component={SyncQueueScreen} />
+  </>
+);

@@ -1,7 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ComponentProps, ReactElement, ReactNode } from "react";
-import { useCallback } from "react";
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+} from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { spacing } from "../../theme";
@@ -17,19 +22,21 @@ import { InspectionCard, type ListedInspection } from "./InspectionCard";
 const PLACEHOLDER_HEIGHT = 420;
 const CARD_HEIGHT = 132;
 
-export type EmptyMessageContent = ComponentProps<typeof EmptyMessage>;
-
-interface InspectionListProps {
+export interface InspectionListProps {
   /** Null until the first load succeeds. */
   inspections: readonly ListedInspection[] | null;
   fetchedAt: string | null;
   /** Why the last refresh failed. */
-  failure: "offline" | "error" | null;
+  failure: { isOffline: boolean } | null;
   refresh: () => Promise<unknown>;
   header?: ReactNode;
   footer?: ReactElement | null;
-  emptyMessage: EmptyMessageContent;
+  emptyMessage: ComponentProps<typeof EmptyMessage>;
   isInspectorShown?: boolean;
+  /** False where the screen shows an offline banner of its own. */
+  hasOfflineBanner?: boolean;
+  /** Keeps the last card clear of the home indicator on a screen without a tab bar. */
+  hasBottomInset?: boolean;
   onEndReached?: () => void;
 }
 
@@ -43,8 +50,11 @@ export function InspectionList({
   footer,
   emptyMessage,
   isInspectorShown,
+  hasOfflineBanner = true,
+  hasBottomInset = false,
   onEndReached,
 }: InspectionListProps) {
+  const insets = useSafeAreaInsets();
   const { columnCount } = useWindowLayout();
   const { refreshing, onRefresh } = usePullToRefresh(refresh);
 
@@ -69,7 +79,7 @@ export function InspectionList({
       <View style={styles.placeholder}>
         {failure ? (
           <LoadFailure
-            isOffline={failure === "offline"}
+            isOffline={failure.isOffline}
             isRetrying={refreshing}
             onRetry={onRefresh}
           />
@@ -95,7 +105,7 @@ export function InspectionList({
       ListHeaderComponent={
         <>
           {header}
-          {inspections && failure && fetchedAt && (
+          {hasOfflineBanner && inspections && failure && fetchedAt && (
             <View style={styles.banner}>
               <OfflineBanner fetchedAt={fetchedAt} onRetry={onRefresh} />
             </View>
@@ -104,7 +114,9 @@ export function InspectionList({
       }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={footer}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        paddingBottom: spacing.lg + (hasBottomInset ? insets.bottom : 0),
+      }}
       refreshing={refreshing}
       onRefresh={onRefresh}
       onEndReached={onEndReached}
@@ -117,7 +129,6 @@ function getInspectionId({ id }: ListedInspection): string {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
   cell: {
     flexGrow: 1,
     paddingTop: spacing.md,

@@ -1,20 +1,25 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, spacing } from "../../theme";
 import { Banner } from "../ui";
-import { type EmptyMessageContent, InspectionList } from "./InspectionList";
+import { InspectionList, type InspectionListProps } from "./InspectionList";
 import {
   type PageResourceGetter,
   usePagedInspections,
 } from "./usePagedInspections";
 import { useRefreshOnCompletion } from "./useRefreshOnCompletion";
 
-interface PagedInspectionListProps {
+interface PagedInspectionListProps extends Pick<
+  InspectionListProps,
+  | "header"
+  | "emptyMessage"
+  | "isInspectorShown"
+  | "hasOfflineBanner"
+  | "hasBottomInset"
+> {
   getPageResource: PageResourceGetter;
-  header?: ReactNode;
-  emptyMessage: EmptyMessageContent;
-  isInspectorShown?: boolean;
   /** Refreshes the header's own data when the list is pulled down. Must not reject. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -29,6 +34,13 @@ export function PagedInspectionList({
     usePagedInspections(getPageResource);
   const { data, fetchedAt, failure, refresh } = firstPage;
   useRefreshOnCompletion(refresh);
+
+  // The user may have changed an inspection that was opened from this list.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener("focus", refresh),
+    [navigation, refresh],
+  );
 
   const footerByStatus = {
     idle: null,
@@ -56,9 +68,7 @@ export function PagedInspectionList({
       {...listProps}
       inspections={data ? inspections : null}
       fetchedAt={fetchedAt ?? null}
-      failure={
-        failure ? (failure.kind === "offline" ? "offline" : "error") : null
-      }
+      failure={failure ? { isOffline: failure.kind === "offline" } : null}
       refresh={() => Promise.all([refresh(), onRefresh?.()])}
       footer={footerByStatus[nextPageStatus]}
       onEndReached={loadNextPage}

@@ -15,7 +15,6 @@ export const inspection = {
     downloading: "Downloading",
     download: "Download",
     downloadLabel: "Download {{unit}}",
-    downloadFailed: "Could not download. Check the connection and try again.",
   },
   nextPageFailed: "Could not load more inspections.",
   home: {
@@ -42,8 +41,6 @@ export const inspection = {
     },
     emptyHistoryTitle: "No completed inspections yet",
     emptyHistoryMessage: "An inspection moves here once you complete it.",
-    draft: "Unsaved remark · {{unit}}",
-    resumeDraft: "Continue",
   },
   checklist: {
     title: "Inspection",

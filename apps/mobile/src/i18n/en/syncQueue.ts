@@ -15,7 +15,8 @@ export const syncQueue = {
     waiting: "Waiting to sync",
     rejected: "Rejected",
     superseded: "Not applied",
-    uploadFailed: "Failed",
+    uploading: "Uploading",
+    failed: "Failed",
   },
   entry: {
     items: {
@@ -42,16 +43,8 @@ export const syncQueue = {
   uploadedSize: "{{sent}} of {{total}} MB",
   nextAttemptInSeconds: "next try in {{seconds}} s",
   nextAttemptInMinutes: "next try in {{minutes}} min",
-  reason: {
-    photo_file_missing:
-      "The photo's file is no longer on this phone. Take the photo again.",
-    upload_failed:
-      "The upload failed five times. The photo is still on this phone.",
-    recovered_change:
-      "This change was recovered from older data on this phone. Retry sends it.",
-    unreadableRecord:
-      "This version of the app cannot read some saved work. It is kept on this phone; update the app to recover it.",
-  },
+  unreadableReason:
+    "This version of the app cannot read some saved work. It is kept on this phone; update the app to recover it.",
   discard: "Discard",
   discardTitle: "Discard this change?",
   discardMessage:

@@ -20,7 +20,6 @@ export const inspection: RussianTranslation<typeof english> = {
     downloading: "Загружается",
     download: "Скачать",
     downloadLabel: "Скачать: {{unit}}",
-    downloadFailed: "Не удалось скачать. Проверьте соединение и повторите.",
   },
   nextPageFailed: "Не удалось загрузить остальные осмотры.",
   home: {
@@ -47,8 +46,6 @@ export const inspection: RussianTranslation<typeof english> = {
     },
     emptyHistoryTitle: "Завершённых осмотров пока нет",
     emptyHistoryMessage: "Осмотр появится здесь после завершения.",
-    draft: "Несохранённое замечание · {{unit}}",
-    resumeDraft: "Открыть",
   },
   checklist: {
     title: "Осмотр",

@@ -20,7 +20,8 @@ export const syncQueue: RussianTranslation<typeof english> = {
     waiting: "Ждёт отправки",
     rejected: "Отклонено",
     superseded: "Не принято",
-    uploadFailed: "Ошибка",
+    uploading: "Отправляется",
+    failed: "Ошибка",
   },
   entry: {
     items: {
@@ -55,15 +56,8 @@ export const syncQueue: RussianTranslation<typeof english> = {
   uploadedSize: "{{sent}} из {{total}} МБ",
   nextAttemptInSeconds: "повтор через {{seconds}} с",
   nextAttemptInMinutes: "повтор через {{minutes}} мин",
-  reason: {
-    photo_file_missing:
-      "Файла этого фото больше нет на телефоне. Сделайте снимок заново.",
-    upload_failed: "Отправить не удалось пять раз. Фото осталось на телефоне.",
-    recovered_change:
-      "Это изменение восстановлено из старых данных на телефоне. «Повторить» отправит его.",
-    unreadableRecord:
-      "Эта версия приложения не может прочитать часть сохранённой работы. Она осталась на телефоне: обновите приложение.",
-  },
+  unreadableReason:
+    "Эта версия приложения не может прочитать часть сохранённой работы. Она осталась на телефоне: обновите приложение.",
   discard: "Удалить",
   discardTitle: "Удалить это изменение?",
   discardMessage:

@@ -1,0 +1,104 @@
+import type { ItemState } from "@novosel/domain";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ItemView } from "../../../offline/view/types";
+import { colors, radii, sizes, spacing, tones } from "../../../theme";
+import { commonStyles, Icon, Pill, Text, Touchable } from "../../ui";
+
+const STATE_APPEARANCES = {
+  unchecked: { tone: "neutral", icon: "remove" },
+  ok: { tone: "success", icon: "checkmark" },
+  defect: { tone: "error", icon: "alert-circle" },
+} as const;
+
+interface ItemStateControlProps {
+  item: ItemView;
+  isEditable: boolean;
+  /** The buttons share the row's full width. */
+  isStretched: boolean;
+  onMark: (item: ItemView, state: ItemState) => void;
+}
+
+/** The OK and Defect buttons, or the item's state alone when it is read-only. */
+export function ItemStateControl({
+  item,
+  isEditable,
+  isStretched,
+  onMark,
+}: ItemStateControlProps) {
+  const { t } = useTranslation();
+
+  if (!isEditable) {
+    return (
+      <Pill
+        label={t(`inspection.checklist.state.${item.state}`)}
+        {...STATE_APPEARANCES[item.state]}
+      />
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={item.text} style={commonStyles.row}>
+      {(["ok", "defect"] as const).map((state) => {
+        const label = t(`inspection.checklist.state.${state}`);
+        const isSelected = item.state === state;
+        const isPending = isSelected && item.syncState === "pending";
+        const { tone, icon } = STATE_APPEARANCES[state];
+        const { foreground, background } = tones[tone];
+        return (
+          <Touchable
+            key={state}
+            role="radio"
+            aria-label={`${label}: ${item.text}${isPending ? `, ${t("syncQueue.status.waiting")}` : ""}`}
+            aria-checked={isSelected}
+            onPress={() => onMark(item, state)}
+            style={[
+              styles.button,
+              isStretched ? commonStyles.fill : styles[state],
+              isSelected && {
+                borderColor: colors[foreground],
+                backgroundColor: colors[background],
+              },
+            ]}
+          >
+            {isSelected && <Icon name={icon} size={16} color={foreground} />}
+            <Text
+              weight="semibold"
+              color={isSelected ? foreground : "textSecondary"}
+            >
+              {label}
+            </Text>
+            {isPending && (
+              <View style={styles.pendingMark}>
+                <Icon name="time" size={16} color="warning" />
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.inspectionTouchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.inputOutline,
+    backgroundColor: colors.surface,
+  },
+  ok: { minWidth: 64 },
+  defect: { minWidth: 88 },
+  pendingMark: {
+    position: "absolute",
+    top: -7,
+    right: -6,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+});
