@@ -36,14 +36,14 @@ export async function openWorkspace(dependencies: WorkspaceDependencies) {
   state.setState({ lastSyncedAt: getLatestFetchTime(context) });
   trackConnectivity(context);
 
-  async function refreshInspections(): Promise<void> {
+  async function refreshAndDownload(): Promise<void> {
     await listLoader.refreshList();
     await listLoader.downloadInspections();
   }
 
   /** Sends waiting work and downloads changes. Never rejects. */
   async function sync(): Promise<void> {
-    await Promise.all([scheduler.sync(), refreshInspections()]);
+    await Promise.all([scheduler.sync(), refreshAndDownload()]);
   }
 
   function syncWithoutWaits(): Promise<void> {
@@ -61,7 +61,13 @@ export async function openWorkspace(dependencies: WorkspaceDependencies) {
     getInspectionView: (inspectionId: string) =>
       state.getState().viewsById[inspectionId],
     loadInspection,
-    refreshAssignedInspections: listLoader.refreshList,
+
+    /** Resolves after the list request, without waiting for the downloads that follow it. */
+    async refreshAssignedInspections(): Promise<void> {
+      await listLoader.refreshList();
+      void listLoader.downloadInspections();
+    },
+
     findPhotoUri: (inspectionId: string, photoId: string) =>
       photoResolver.findUri(inspectionId, photoId),
     getPhotoUri: (inspectionId: string, photoId: string) =>

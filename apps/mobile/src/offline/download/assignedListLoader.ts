@@ -27,7 +27,6 @@ const storedListSchema = z.object({
 
 /** Keeps the list of the user's open inspections, and has each of them downloaded. */
 export class AssignedListLoader {
-  /** Resolves after the list request, without waiting for the downloads that it starts. */
   readonly refreshList = createSerialTask(() => this.fetchList());
   readonly downloadInspections = createSerialTask(() => this.updateRecords());
 
@@ -55,7 +54,6 @@ export class AssignedListLoader {
         assignedListLoad: isStored ? "loaded" : "error",
         lastSyncedAt: assignedList.fetchedAt,
       });
-      void this.downloadInspections();
     } catch (error) {
       state.setState({ assignedListLoad: getFailedLoadState(error) });
     }

@@ -1,11 +1,11 @@
 import type { ChecklistTemplate } from "@novosel/domain";
 import type { Projection } from "./projection";
-import type { ItemView, Progress, SyncState } from "./types";
+import type { ItemView, Progress, SyncOutcome } from "./types";
 
 export function buildChecklistView(
   template: ChecklistTemplate,
   { statesByItemId, remarksById }: Projection,
-  syncStatesByItemId: Map<string, SyncState>,
+  getItemOutcome: (itemId: string) => SyncOutcome,
 ) {
   const itemsById: Record<string, ItemView> = {};
   const sections = template.sections.map((section) => ({
@@ -14,7 +14,7 @@ export function buildChecklistView(
       ...item,
       sectionId: section.id,
       state: statesByItemId.get(item.id) ?? "unchecked",
-      syncState: syncStatesByItemId.get(item.id) ?? "synced",
+      ...getItemOutcome(item.id),
       remarkIds: [],
     })),
   }));

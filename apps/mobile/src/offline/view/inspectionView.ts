@@ -8,7 +8,7 @@ import type {
   InspectionView,
   ReadOnlyReason,
   RemarkView,
-  SyncState,
+  SyncOutcome,
 } from "./types";
 
 export function buildInspectionView(
@@ -27,12 +27,12 @@ export function buildInspectionView(
     (photo) => photo.uploadState !== "done",
   ).length;
 
-  const remarkSyncStates = getSyncStates(outbox, "remark");
+  const getRemarkOutcome = createOutcomeLookup(outbox, "remark");
   const remarks = [...projection.remarksById.values()].map(
     (remark): RemarkView => ({
       ...remark,
       photos: photosByRemarkId.get(remark.id) ?? [],
-      syncState: remarkSyncStates.get(remark.id) ?? "synced",
+      ...getRemarkOutcome(remark.id),
       isEditable: isEditable && remark.authorId === staff.id,
     }),
   );
@@ -41,7 +41,7 @@ export function buildInspectionView(
   const { itemsById, progress, sectionProgressById } = buildChecklistView(
     template,
     projection,
-    getSyncStates(outbox, "itemResult"),
+    createOutcomeLookup(outbox, "itemResult"),
   );
   const queueEntries = buildQueueEntries(record, { itemsById, remarksById });
 
@@ -111,17 +111,19 @@ function getReadOnlyReason(
   return completion.status === "waiting" ? "completion_waiting" : null;
 }
 
-/** The latest entry of each entity decides its state. */
-function getSyncStates(
+function createOutcomeLookup(
   outbox: OutboxEntry[],
   entity: "remark" | "itemResult",
-): Map<string, SyncState> {
-  return new Map(
+): (entityId: string) => SyncOutcome {
+  const latestEntries = new Map(
     outbox
       .filter(({ operation }) => operation.entity === entity)
-      .map(({ operation, status }) => [
-        operation.entityId,
-        status === "pending" ? "pending" : "failed",
-      ]),
+      .map((entry) => [entry.operation.entityId, entry]),
   );
+  return (entityId) => {
+    const entry = latestEntries.get(entityId);
+    if (!entry) return { syncState: "synced", errorCode: null };
+    const syncState = entry.status === "pending" ? "pending" : "failed";
+    return { syncState, errorCode: entry.errorCode };
+  };
 }

@@ -10,13 +10,18 @@ import type {
 } from "@novosel/domain";
 import type { RemarkFields } from "../records/record";
 
-/** "failed" covers rejected and superseded changes; the sync queue has the reason. */
-export type SyncState = "synced" | "pending" | "failed";
+/** The outcome of an item's or a remark's latest local change. */
+export interface SyncOutcome {
+  /** "failed" covers rejected and superseded changes. */
+  syncState: "synced" | "pending" | "failed";
+  errorCode: string | null;
+}
 
-export interface ItemView extends TemplateItem {
+export type SyncState = SyncOutcome["syncState"];
+
+export interface ItemView extends TemplateItem, SyncOutcome {
   sectionId: string;
   state: ItemState;
-  syncState: SyncState;
   /** Ordered by remark number. */
   remarkIds: string[];
 }
@@ -32,9 +37,8 @@ export interface PhotoView {
 }
 
 /** Until a new remark syncs, sequenceNumber is the next free number. */
-export interface RemarkView extends Omit<Remark, "photos"> {
+export interface RemarkView extends Omit<Remark, "photos">, SyncOutcome {
   photos: PhotoView[];
-  syncState: SyncState;
   /** True for the user's own remark in an editable inspection. */
   isEditable: boolean;
 }
