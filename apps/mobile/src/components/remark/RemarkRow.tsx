@@ -13,14 +13,11 @@ import { useRemarkNavigation } from "./useRemarkNavigation";
 interface RemarkRowProps {
   inspectionId: string;
   remarkId: string;
-  /** Replaces opening the remark. */
-  onPress?: (remarkId: string) => void;
 }
 
 export const RemarkRow = memo(function RemarkRow({
   inspectionId,
   remarkId,
-  onPress,
 }: RemarkRowProps) {
   const { t } = useTranslation();
   const remark = useRemarkView(inspectionId, remarkId);
@@ -41,7 +38,7 @@ export const RemarkRow = memo(function RemarkRow({
     <Touchable
       aria-label={`${title}: ${joinDetails(text, t(`common.severity.${severity}`), details, status?.label)}`}
       style={styles.row}
-      onPress={() => (onPress ?? openRemark)(remarkId)}
+      onPress={() => openRemark(remarkId)}
     >
       <RemarkThumbnail inspectionId={inspectionId} photoId={photos[0]?.id} />
       <View style={styles.content}>

@@ -7,7 +7,10 @@ import { useShowToast } from "../ui";
 import type { Point } from "../viewer/zoomGeometry";
 
 /** Opens the editor. It edits a stored draft, so each function starts one first. */
-export function useRemarkNavigation(inspectionId: string) {
+export function useRemarkNavigation(
+  inspectionId: string,
+  { shouldReplaceScreen = false } = {},
+) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const showToast = useShowToast();
@@ -19,6 +22,8 @@ export function useRemarkNavigation(inspectionId: string) {
 
     /** Two editors must not share a draft, so an editor that is already open is returned to. */
     function showEditor(remarkId: string) {
+      // A second tap arrives here after the first one has left the screen.
+      if (!navigation.isFocused()) return;
       const routes = navigation.getState()?.routes ?? [];
       const editorIndex = routes.findIndex(
         ({ name, params }) =>
@@ -27,11 +32,14 @@ export function useRemarkNavigation(inspectionId: string) {
           "remarkId" in params &&
           params.remarkId === remarkId,
       );
-      const coveringCount = routes.length - 1 - editorIndex;
-      if (editorIndex === -1)
-        navigation.navigate("RemarkEditor", { inspectionId, remarkId });
-      else if (coveringCount > 0)
-        navigation.dispatch(StackActions.pop(coveringCount));
+      const openEditor = shouldReplaceScreen
+        ? StackActions.replace
+        : StackActions.push;
+      navigation.dispatch(
+        editorIndex === -1
+          ? openEditor("RemarkEditor", { inspectionId, remarkId })
+          : StackActions.pop(routes.length - 1 - editorIndex),
+      );
     }
 
     function openNewRemark(itemId: string, planPoint?: Point) {
@@ -52,5 +60,12 @@ export function useRemarkNavigation(inspectionId: string) {
     }
 
     return { openNewRemark, openRemark };
-  }, [formatEditError, inspectionId, navigation, showToast, workspace]);
+  }, [
+    formatEditError,
+    inspectionId,
+    navigation,
+    shouldReplaceScreen,
+    showToast,
+    workspace,
+  ]);
 }

@@ -1,0 +1,61 @@
+import type { Severity } from "@novosel/domain";
+import { StyleSheet, View } from "react-native";
+import { colors, radii, severityColors } from "../../theme";
+import { commonStyles, Text } from "../ui";
+import { PIN_SIZE } from "./pinGeometry";
+import { SeverityShape } from "./SeverityShape";
+
+const HALO_WIDTH = 12;
+
+interface PinMarkerProps {
+  label: string;
+  severity: Severity;
+  isCurrent?: boolean;
+}
+
+export function PinMarker({
+  label,
+  severity,
+  isCurrent = false,
+}: PinMarkerProps) {
+  const { fill, numeral } = severityColors[severity];
+  return (
+    <View style={styles.marker}>
+      {isCurrent && (
+        <>
+          <View
+            style={[
+              styles.halo,
+              styles.haloFill,
+              { backgroundColor: colors[fill] },
+            ]}
+          />
+          <View style={[styles.halo, { borderColor: colors[fill] }]} />
+        </>
+      )}
+      <SeverityShape severity={severity} size={PIN_SIZE} hasOutline />
+      <View style={[StyleSheet.absoluteFill, commonStyles.centered]}>
+        <Text
+          variant={label.length > 2 ? "tab" : "metadata"}
+          weight="bold"
+          color={numeral}
+          allowFontScaling={false}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { width: PIN_SIZE, height: PIN_SIZE },
+  halo: {
+    position: "absolute",
+    inset: -HALO_WIDTH,
+    borderRadius: radii.round,
+    borderWidth: 1.5,
+    borderColor: colors.transparent,
+  },
+  haloFill: { opacity: 0.25 },
+});

@@ -1,0 +1,51 @@
+import { expect, test } from "./test.ts";
+
+test.beforeEach(({ app }) => app.signIn("inspector"));
+
+test("plan with pins", async ({ t, editor, plan, captureScreen }) => {
+  await editor.openInspection("214");
+  await plan.openFromChecklist();
+  await captureScreen("plan-pins");
+
+  await plan.pinchOpen({ x: 0.6, y: 0.5 });
+  await captureScreen("plan-zoomed");
+
+  await editor.getButton(t("remark.plan.pinList")).click();
+  await expect(editor.getRemarkRow(1)).toBeVisible();
+  await captureScreen("plan-pin-list");
+
+  await editor.openRemark(3);
+  await plan.openFromEditor();
+  await captureScreen("plan-placing-pin");
+});
+
+test("plan without pins", async ({ page, t, editor, plan, captureScreen }) => {
+  await editor.openInspection("37");
+  await plan.openFromChecklist();
+  await captureScreen("plan-no-pins");
+
+  await plan.tap({ x: 0.3, y: 0.4 });
+  await expect(plan.getPin("+")).toBeVisible();
+  await captureScreen("plan-new-spot");
+
+  await editor.getButton(t("remark.plan.newRemarkHere")).click();
+  const search = page.getByRole("textbox", {
+    name: t("remark.plan.searchItems"),
+  });
+  await expect(search).toBeVisible();
+  await captureScreen("plan-item-picker");
+
+  await search.fill("balcony");
+  await captureScreen("plan-item-picker-no-results");
+});
+
+test("read-only plan", async ({ page, t, editor, plan, captureScreen }) => {
+  await page.getByRole("tab", { name: t("inspection.home.history") }).click();
+  await editor.openInspection("208");
+  await plan.openFromChecklist();
+  await captureScreen("plan-read-only");
+
+  await plan.tap(await plan.measurePin(4));
+  await expect(editor.getPhoto(1, "done").locator("img")).toBeVisible();
+  await captureScreen("remark-completed-inspection");
+});
