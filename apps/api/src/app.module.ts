@@ -9,8 +9,9 @@ import {
 } from "./infra/dependencies.module.ts";
 import { AuthenticationModule } from "./modules/authentication/authentication.module.ts";
 import { CatalogModule } from "./modules/catalog/catalog.module.ts";
-import { HealthModule } from "./modules/health/health.module.ts";
+import { ProbesModule } from "./modules/health/probes.module.ts";
 import { InspectionsModule } from "./modules/inspections/inspections.module.ts";
+import { OpenApiModule } from "./modules/openApi/openApi.module.ts";
 import { PhotosModule } from "./modules/photos/photos.module.ts";
 import { SyncModule } from "./modules/sync/sync.module.ts";
 import { TeamModule } from "./modules/team/team.module.ts";
@@ -19,9 +20,10 @@ import { TeamModule } from "./modules/team/team.module.ts";
   imports: [
     AuthenticationModule,
     CatalogModule,
-    HealthModule,
     InspectionsModule,
+    OpenApiModule,
     PhotosModule,
+    ProbesModule,
     SyncModule,
     TeamModule,
   ],

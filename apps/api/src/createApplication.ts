@@ -5,7 +5,7 @@ import { AppModule } from "./app.module.ts";
 import type { ApplicationDependencies } from "./infra/dependencies.module.ts";
 import { createHttpAdapter } from "./infra/http/httpAdapter.ts";
 import { createNestLogger, type LogStream } from "./infra/http/logging.ts";
-import { serveOpenApiDocument } from "./infra/http/openApi.ts";
+import { OpenApiService } from "./modules/openApi/openApi.service.ts";
 
 export interface ApplicationOptions extends ApplicationDependencies {
   /** Defaults to standard output. */
@@ -41,6 +41,6 @@ export async function createApplication({
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     },
   });
-  serveOpenApiDocument(application);
+  application.get(OpenApiService).setApplication(application);
   return application;
 }

@@ -1,5 +1,7 @@
+import { inspections } from "@novosel/database";
 import { insertInspection, insertStaffMember } from "@novosel/database/testing";
 import type { InspectionDetail, SyncResponse } from "@novosel/domain";
+import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { buildImage } from "../infra/media/testing/images.ts";
 import type { TestApplication } from "./testApi.ts";
@@ -117,4 +119,30 @@ export function buildCompletion(
     status: "completed",
     responsibleId,
   });
+}
+
+/** Gives the inspection to a new member of teamId. */
+export async function changeInspector(
+  { database }: TestApplication,
+  inspection: { id: string },
+  teamId?: string,
+) {
+  const inspector = await insertStaffMember(database, { teamId });
+  await database
+    .update(inspections)
+    .set({ inspectorId: inspector.id })
+    .where(eq(inspections.id, inspection.id));
+  return inspector;
+}
+
+/** Marks both items OK and completes the inspection. */
+export function buildCompletionSteps(
+  inspection: { id: string; revision: number },
+  responsibleId: string,
+) {
+  return [
+    buildItemResult(inspection, "ok", "walls"),
+    buildItemResult(inspection, "ok", "windows"),
+    buildCompletion(inspection, responsibleId),
+  ];
 }

@@ -1,5 +1,5 @@
 import { createTestDatabase } from "@novosel/database/testing";
-import type { FastifyInstance, InjectOptions } from "fastify";
+import type { InjectOptions } from "fastify";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -19,9 +19,7 @@ export type TestCaller = { id: string } | null;
 export type TestApplication = Awaited<ReturnType<typeof startTestApplication>>;
 export type TestApi = Awaited<ReturnType<typeof startTestApi>>;
 
-interface TestOptions extends Partial<ApplicationOptions> {
-  configureServer?: (server: FastifyInstance) => void;
-}
+type TestOptions = Partial<ApplicationOptions>;
 
 /** Starts the application in this process, on a database and a media directory of its own. */
 export async function startTestApi(options: TestOptions = {}) {
@@ -46,10 +44,9 @@ export async function startTestApi(options: TestOptions = {}) {
 }
 
 /** Starts a further application on an existing database, as a second process would be. */
-export async function startTestApplication({
-  configureServer,
-  ...options
-}: TestOptions & Pick<ApplicationOptions, "database" | "mediaStorage">) {
+export async function startTestApplication(
+  options: TestOptions & Pick<ApplicationOptions, "database" | "mediaStorage">,
+) {
   const accessTokenService = new ExpiringAccessTokenService(TEST_JWT_SECRET);
   const application = await createApplication({
     configuration: parseApiConfiguration({ LOG_LEVEL: "silent" }),
@@ -57,7 +54,6 @@ export async function startTestApplication({
     ...options,
   });
   const server = application.getHttpAdapter().getInstance();
-  configureServer?.(server);
   await application.init();
   await server.ready();
 

@@ -7,7 +7,7 @@ import { STAFF_COLUMNS } from "../../common/staffColumns.ts";
 import { InjectDatabase } from "../../infra/database/injectDatabase.ts";
 import { AccessTokenService } from "./accessToken.service.ts";
 import type { SignInRequestDto } from "./dto/signInRequest.dto.ts";
-import { normalizeEmail, verifyPassword } from "./password.ts";
+import { toCanonicalEmail, verifyPassword } from "./password.ts";
 import { RefreshTokenService } from "./refreshToken.service.ts";
 import { SignInRateLimiter } from "./signInRateLimiter.ts";
 
@@ -21,7 +21,7 @@ export class AuthenticationService {
   ) {}
 
   async signIn(request: SignInRequestDto, address: string): Promise<Session> {
-    const attempt = { email: normalizeEmail(request.email), address };
+    const attempt = { email: toCanonicalEmail(request.email), address };
     await this.rateLimiter.admitAttempt(attempt);
 
     const staff = await this.verifyCredentials(attempt.email, request.password);

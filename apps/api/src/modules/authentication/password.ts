@@ -18,6 +18,7 @@ export async function verifyPassword(
 }
 
 /** Returns the form in which an email address is stored and compared. */
-export function normalizeEmail(email: string): string {
+export function toCanonicalEmail(email: string): string {
   return email.trim().toLowerCase();
 }
+export const normalizeEmail = toCanonicalEmail;

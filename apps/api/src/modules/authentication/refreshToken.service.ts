@@ -44,7 +44,7 @@ export class RefreshTokenService {
   rotateToken(
     token: string,
   ): Promise<{ refreshToken: string; staff: Staff } | null> {
-    const tokenHash = hashToken(token);
+    const tokenHash = digestToken(token);
     return runTransaction(this.database, async (transaction) => {
       const staff = await lockTokenOwner(transaction, tokenHash);
       if (!staff?.active) return null;
@@ -71,7 +71,7 @@ export class RefreshTokenService {
 
   /** Revokes every token of token's session. An unknown token is not an error. */
   revokeSession(token: string): Promise<void> {
-    const tokenHash = hashToken(token);
+    const tokenHash = digestToken(token);
     return runTransaction(this.database, async (transaction) => {
       await lockTokenOwner(transaction, tokenHash);
       const sessionIds = transaction
@@ -118,7 +118,7 @@ async function insertToken(executor: QueryExecutor, origin: TokenOrigin) {
   const token = randomBytes(32).toString("base64url");
   await executor.insert(refreshTokens).values({
     ...origin,
-    tokenHash: hashToken(token),
+    tokenHash: digestToken(token),
     expiresAt: getExpiryTime(),
   });
   return token;
@@ -128,6 +128,6 @@ function getExpiryTime(): Date {
   return new Date(Date.now() + TOKEN_LIFETIME_MS);
 }
 
-function hashToken(token: string): string {
+function digestToken(token: string): string {
   return createHash("sha256").update(token).digest("hex");
 }

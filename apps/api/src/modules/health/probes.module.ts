@@ -2,4 +2,4 @@ import { Module } from "@nestjs/common";
 import { ProbesController } from "./probes.controller.ts";
 
 @Module({ controllers: [ProbesController] })
-export class HealthModule {}
+export class ProbesModule {}
