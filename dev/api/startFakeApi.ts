@@ -51,10 +51,6 @@ export async function startFakeApi({
   });
 
   const server = application.getHttpAdapter().getInstance();
-  // The API's security headers forbid its images on another origin, which the preview is.
-  server.addHook("onSend", async (_request, reply) => {
-    reply.header("cross-origin-resource-policy", "cross-origin");
-  });
   const faults = { ...NO_FAULTS };
   registerFaults(server, faults);
 
