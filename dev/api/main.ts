@@ -39,12 +39,10 @@ try {
     ...address,
   });
 
-  console.log(`Fake API: ${api.url}`);
-  console.log(
-    hasDemoData
-      ? formatTestLogins()
-      : "The database already holds data, so it was not seeded and has no test logins.",
-  );
+  const loginText = hasDemoData
+    ? formatTestLogins()
+    : "The database already holds data, so it was not seeded and has no test logins.";
+  console.log(`Fake API: ${api.url}\n${loginText}`);
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);
