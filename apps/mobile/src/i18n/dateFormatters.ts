@@ -1,4 +1,4 @@
-import { getQuarterOfDate, parseQuarter } from "@novosel/domain";
+import { isPastQuarter, parseQuarter } from "@novosel/domain";
 import type { TFunction } from "i18next";
 
 export function createDateFormatters(locale: string, t: TFunction) {
@@ -48,8 +48,7 @@ export function createDateFormatters(locale: string, t: TFunction) {
 
   /** Like formatQuarter, but a past quarter gives "Ready · Q3 2021". */
   function formatCompletion(quarter: string): string {
-    const isPast = quarter < getQuarterOfDate(new Date());
-    return isPast
+    return isPastQuarter(quarter)
       ? t("format.pastQuarter", { quarter: formatQuarter(quarter) })
       : formatQuarter(quarter);
   }

@@ -1,5 +1,6 @@
 import { configureStore } from "@reduxjs/toolkit";
 import type { Services } from "../services";
+import { shortlistMiddleware } from "./catalog/shortlistMiddleware";
 import { catalogReducers } from "./catalog/slices";
 import { connectivitySlice } from "./connectivitySlice";
 import { resourceApi } from "./resourceApi";
@@ -21,7 +22,7 @@ export function createStore(services: Services) {
         // Both development checks would walk thousands of units on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(resourceApi.middleware),
+      }).concat(resourceApi.middleware, shortlistMiddleware),
   });
 }
 

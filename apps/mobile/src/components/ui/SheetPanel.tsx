@@ -18,7 +18,7 @@ import { colors, radii, sizes, spacing } from "../../theme";
 import { BottomBar } from "./BottomBar";
 import { commonStyles } from "./commonStyles";
 import { IconButton } from "./IconButton";
-import { ScrollArea } from "./ScrollArea";
+import { SheetScrollArea } from "./SheetScrollArea";
 import { Text } from "./Text";
 
 const ENTRY_OFFSET = 120;
@@ -96,15 +96,9 @@ export function SheetPanel({
               )}
             </View>
           </GestureDetector>
-          <ScrollArea
-            style={styles.scrollArea}
-            contentContainerStyle={[
-              styles.content,
-              !footer && { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
+          <SheetScrollArea bottomInset={footer ? 0 : insets.bottom}>
             {children}
-          </ScrollArea>
+          </SheetScrollArea>
           {footer && <BottomBar>{footer}</BottomBar>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -143,6 +137,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs,
   },
-  scrollArea: { flexGrow: 0 },
-  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
 });
