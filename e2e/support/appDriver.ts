@@ -29,7 +29,7 @@ export class AppDriver {
   async signIn(loginKey: TestLoginKey): Promise<void> {
     const { page, t } = this;
     await this.launch();
-    await page.getByText(t("account.signIn.title")).click();
+    await page.getByText(t("catalog.staffSignIn")).click();
 
     const getInput = (label: string) => page.getByLabel(label, { exact: true });
     const passwordInput = getInput(t("account.signIn.password"));
