@@ -69,7 +69,7 @@ export function useShareInspectionReport(inspectionId: string) {
       });
   }
 
-  return { shareReport: () => runShare(printAndShare), isSharing };
+  return { shareReport: () => void runShare(printAndShare), isSharing };
 }
 
 /** Waits for the network only when the plan's file is not on the phone yet. */

@@ -38,6 +38,8 @@ export function EmployeeDetailScreen({
                 title: t("team.employee.noWork"),
                 message: t("team.employee.noWorkHelp"),
               }}
+              hasOfflineBanner={rewards.failure === undefined}
+              hasBottomInset
               onRefresh={rewards.refresh}
             />
           ) : (

@@ -33,6 +33,7 @@ export function TeamInspectionsScreen({
       <PagedInspectionList
         key={`${status} ${staffId}`}
         isInspectorShown
+        hasBottomInset
         getPageResource={(range) =>
           getTeamInspectionsResource(headId, { staffId, status, ...range })
         }
