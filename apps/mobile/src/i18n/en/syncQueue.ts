@@ -46,6 +46,7 @@ export const syncQueue = {
   unreadableReason:
     "This version of the app cannot read some saved work. It is kept on this phone; update the app to recover it.",
   discard: "Discard",
+  confirmDiscard: "Discard for good",
   discardTitle: "Discard this change?",
   discardMessage:
     "“{{entry}}” will be deleted from this phone and never sent. This cannot be undone.",

@@ -59,6 +59,7 @@ export const syncQueue: RussianTranslation<typeof english> = {
   unreadableReason:
     "Эта версия приложения не может прочитать часть сохранённой работы. Она осталась на телефоне: обновите приложение.",
   discard: "Удалить",
+  confirmDiscard: "Удалить навсегда",
   discardTitle: "Удалить это изменение?",
   discardMessage:
     "«{{entry}}» будет удалено с телефона и не попадёт на сервер. Отменить это нельзя.",

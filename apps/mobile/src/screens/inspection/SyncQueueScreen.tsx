@@ -61,7 +61,7 @@ function SyncNowBar() {
         icon="sync"
         size="large"
         isBusy={isSyncing}
-        onPress={() => workspace.syncNow()}
+        onPress={() => void workspace.syncNow()}
         style={commonStyles.fill}
       />
     </BottomBar>

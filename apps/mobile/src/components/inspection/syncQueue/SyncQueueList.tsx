@@ -92,7 +92,7 @@ export function SyncQueueList() {
         message={t("syncQueue.discardMessage", {
           entry: entryToDiscard ? formatQueueEntryTitle(entryToDiscard, t) : "",
         })}
-        confirmLabel={t("syncQueue.discard")}
+        confirmLabel={t("syncQueue.confirmDiscard")}
         isDestructive
       />
     </>
