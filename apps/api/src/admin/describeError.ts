@@ -1,10 +1,10 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import { SettingsError } from "../infra/configuration/settings.ts";
+import { StartupError } from "../infra/startupError.ts";
 import { CommandError, getErrorMessage } from "./errors.ts";
 
 /** Returns one line for an expected failure and the stack trace for a defect. */
 export function describeError(error: unknown): string {
-  if (error instanceof CommandError || error instanceof SettingsError) {
+  if (error instanceof CommandError || error instanceof StartupError) {
     return error.message;
   }
   // Its own message lists every query parameter, which may include a password hash.

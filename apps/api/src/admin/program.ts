@@ -1,11 +1,10 @@
-import { countPendingMigrations, migrateDatabase } from "@novosel/database";
 import { Command, CommanderError } from "commander";
 import { addImportCommands } from "./commands/importCommands.ts";
 import { addInspectionCommands } from "./commands/inspectionCommands.ts";
 import { addStaffCommands } from "./commands/staffCommands.ts";
 import { addUnitCommands } from "./commands/unitCommands.ts";
 import type { CommandContext } from "./context.ts";
-import { runWithConnection } from "./database.ts";
+import { applyMigrations } from "./database.ts";
 import { describeError } from "./describeError.ts";
 
 /** Runs one back-office command and returns its exit code. */
@@ -39,15 +38,12 @@ function createProgram(context: CommandContext): Command {
   program
     .command("migrate")
     .description("create or update the database schema")
-    .action(() =>
-      runWithConnection(context, async (database) => {
-        const migrationCount = await countPendingMigrations(database);
-        await migrateDatabase(database);
-        terminal.writeOutput(
-          `The schema is up to date. Migrations applied: ${migrationCount}\n`,
-        );
-      }),
-    );
+    .action(async () => {
+      const migrationCount = await applyMigrations(context);
+      terminal.writeOutput(
+        `The schema is up to date. Migrations applied: ${migrationCount}\n`,
+      );
+    });
   addImportCommands(program, context);
   addStaffCommands(program, context);
   addUnitCommands(program, context);

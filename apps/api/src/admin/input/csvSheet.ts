@@ -26,11 +26,11 @@ function parseRows(text: string, options: Options): SheetRow[] {
   try {
     parse(text, {
       ...options,
-      ltrim: true,
+      trim: true,
       relax_column_count: true,
       relax_quotes: true,
       on_record(cells: string[], { lines }) {
-        rows.push({ line, cells: cells.map((cell) => cell.trim()) });
+        rows.push({ line, cells });
         line = lines + 1;
         return null;
       },

@@ -9,7 +9,7 @@ import { and, eq, ne } from "drizzle-orm";
 import {
   hashPassword,
   MAX_PASSWORD_LENGTH,
-  normalizeEmail,
+  toCanonicalEmail,
 } from "../../modules/authentication/password.ts";
 import { runExclusiveTransaction } from "../database.ts";
 import { CommandError } from "../errors.ts";
@@ -20,7 +20,7 @@ export async function getStaffMember(database: QueryExecutor, email: string) {
   const [staffMember] = await database
     .select()
     .from(staffMembers)
-    .where(eq(staffMembers.email, normalizeEmail(email)));
+    .where(eq(staffMembers.email, toCanonicalEmail(email)));
   if (!staffMember) {
     throw new CommandError(`No staff member has the email "${email}"`);
   }

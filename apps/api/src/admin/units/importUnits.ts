@@ -44,6 +44,13 @@ export async function importUnits(
 function addPlanWarnings({ matches }: UnitPlan, report: ImportReport): void {
   const records = matches.map(({ record }) => record);
 
+  const hasStatuses = records.some(({ values }) => values.status);
+  if (!hasStatuses && report.ignoredColumns.size > 0) {
+    report.addWarning(
+      'There is no status column, so new units are available. If an ignored column holds statuses, rename it to "status"',
+    );
+  }
+
   const retainedCount = matches.filter(
     ({ record, stored }) =>
       !record.values.status && stored && stored.status !== "available",

@@ -69,7 +69,7 @@ export async function planUnitImport(
   if (!options.allowBulkUnlist) {
     if (isEmpty) {
       throw new CommandError(
-        `The file has no units to import. To unlist the ${unitsToUnlist.length} units of source "${options.sourceName}", add --allow-bulk-unlist`,
+        `The file has no units to import. To unlist all units of source "${options.sourceName}" (${unitsToUnlist.length}), add --allow-bulk-unlist`,
       );
     }
     assertNoBulkUnlist(listedUnits, unitsToUnlist);

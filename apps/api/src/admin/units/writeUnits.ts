@@ -127,6 +127,7 @@ async function upsertUnits(
   const assignments = Object.entries(getTableColumns(units))
     .filter(([key]) => key !== "id")
     .map(([key, { name }]) => {
+      // A column without an explicit name is named by the connection's snake_case setting.
       const column = sql.identifier(name === key ? toSnakeCase(key) : name);
       return [key, sql`excluded.${column}`] as const;
     });

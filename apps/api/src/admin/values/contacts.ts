@@ -1,12 +1,12 @@
 import { isEmail } from "class-validator";
-import { normalizeEmail } from "../../modules/authentication/password.ts";
+import { toCanonicalEmail } from "../../modules/authentication/password.ts";
 import { InvalidValueError } from "../errors.ts";
 import { type Cell, parseText } from "./text.ts";
 
 const PHONE_PATTERN = /^\+?[\d ().\p{Pd}]+$/u;
 
 export function parseEmail(cell: Cell): string {
-  const email = normalizeEmail(parseText(cell));
+  const email = toCanonicalEmail(parseText(cell));
   if (!isEmail(email)) throw new InvalidValueError("expected an email address");
   return email;
 }

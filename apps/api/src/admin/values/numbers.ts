@@ -12,8 +12,7 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
 const UNGROUPED_NUMBER = /^\d+([.,]\d+)?$/;
-/** A spreadsheet writes "1.34E+07" for 13,420,500 in a narrow column, which loses digits. */
-const EXPONENT_NUMBER = /^\d([.,]\d+)?[eе][+-]?\d+$/;
+const EXPONENT_NUMBER = /^\d(?:[.,](\d+))?e([+-]?\d+)$/;
 
 /** Returns whole roubles. */
 export function parseRoubles(cell: Cell): number {
@@ -62,16 +61,23 @@ export function parseInteger(text: string, min: number, max: number): number {
 
 /** Returns NaN when text is not a number. */
 function parseDecimal(text: string): number {
-  if (EXPONENT_NUMBER.test(text)) {
-    throw new InvalidValueError(
-      "exponent notation may have lost digits: format the column as a number and save the file again",
-    );
-  }
+  if (EXPONENT_NUMBER.test(text)) return parseExponentNumber(text);
   if (COMMA_GROUPED_NUMBER.test(text)) return Number(text.replaceAll(",", ""));
   if (POINT_GROUPED_NUMBER.test(text)) {
     return Number(text.replaceAll(".", "").replace(",", "."));
   }
   return UNGROUPED_NUMBER.test(text) ? Number(text.replace(",", ".")) : NaN;
+}
+
+/** A spreadsheet saves 13,420,500 as "1.34E+07" when its column is narrow. */
+function parseExponentNumber(text: string): number {
+  const [, decimals = "", exponent] = EXPONENT_NUMBER.exec(text) ?? [];
+  if (decimals.length < Number(exponent)) {
+    throw new InvalidValueError(
+      "exponent notation may have lost digits: format the column as a number and save the file again",
+    );
+  }
+  return Number(text.replace(",", "."));
 }
 
 /** A space between digits is removed only before a group of three, so "24 7" stays invalid. */

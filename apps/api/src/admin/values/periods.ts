@@ -1,4 +1,4 @@
-import { DateTime } from "luxon";
+import { DateTime, Info } from "luxon";
 import { InvalidValueError } from "../errors.ts";
 import { type Cell, foldText, formatCell, normalizeKeyword } from "./text.ts";
 
@@ -26,16 +26,12 @@ const QUARTER_PATTERNS = [
 ].map((pattern) => new RegExp(`^${pattern}$`));
 
 /** Formats such as "1/2/2027" are absent because their order of day and month is ambiguous. */
-const DATE_FORMATS = ["yyyy-MM-dd", "d.M.yyyy", "LLLL yyyy", "LLL yyyy"];
+const DATE_FORMATS = ["yyyy-MM-dd", "d.M.yyyy"];
 /** "3.2027" is a month in a month column, but may be a quarter in a quarter column. */
-const MONTH_FORMATS = [
-  "yyyy-M",
-  "yyyy/M",
-  "M.yyyy",
-  "M/yyyy",
-  "LLL-yy",
-  "LLLyy",
-];
+const MONTH_FORMATS = ["yyyy-M", "yyyy/M", "M.yyyy", "M/yyyy"];
+const MONTH_NAMES = ["en", "ru"].flatMap((locale) =>
+  Info.months("long", { locale }).map(foldText),
+);
 
 /** Returns "YYYY-Qn", or null for a word such as "ready", which names no quarter. */
 export function parseCompletionQuarter(cell: Cell): string | null {
@@ -66,11 +62,22 @@ export function parseMonth(cell: Cell): string {
 
 function parseDate(cell: Cell, formats: string[]): DateTime | undefined {
   const text = foldText(formatCell(cell)).replace(/\s*(года|г\.?)$/, "");
-  for (const locale of ["en", "ru"]) {
-    for (const format of formats) {
-      const date = DateTime.fromFormat(text, format, { locale, zone: "utc" });
-      if (date.year >= 1900 && date.year < 2100) return date;
-    }
-  }
-  return undefined;
+  const dates = [
+    ...formats.map((format) =>
+      DateTime.fromFormat(text, format, { zone: "utc" }),
+    ),
+    parseNamedMonth(text),
+  ];
+  return dates.find((date) => date && date.year >= 1900 && date.year < 2100);
+}
+
+/** Parses "february 2027", and abbreviations such as the "фев.27" that Excel saves. */
+function parseNamedMonth(text: string): DateTime | undefined {
+  const [, name, year] = /^(\p{L}{3,})[ .-]*(\d\d|\d{4})$/u.exec(text) ?? [];
+  if (!name || !year) return undefined;
+  const index = MONTH_NAMES.findIndex((monthName) =>
+    monthName.startsWith(name),
+  );
+  if (index === -1) return undefined;
+  return DateTime.utc(Number(year.padStart(4, "20")), (index % 12) + 1);
 }
