@@ -9,3 +9,4 @@ export * from "./quarter.ts";
 export * from "./roomGroups.ts";
 export * from "./search.ts";
 export * from "./sorting.ts";
+export * from "./unitTypes.ts";

@@ -12,3 +12,7 @@ export function parseQuarter(value: string): Quarter {
 export function getQuarterOfDate(date: Date): string {
   return `${date.getFullYear()}-Q${Math.floor(date.getMonth() / 3) + 1}`;
 }
+
+export function isPastQuarter(quarter: string, now = new Date()): boolean {
+  return quarter < getQuarterOfDate(now);
+}

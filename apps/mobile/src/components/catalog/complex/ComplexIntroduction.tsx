@@ -1,0 +1,72 @@
+import type { Complex } from "@novosel/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useWindowLayout } from "../../../hooks/useWindowLayout";
+import { spacing } from "../../../theme";
+import { commonStyles, Icon, Text, TextButton } from "../../ui";
+
+const COLLAPSED_LINE_COUNT = 3;
+const AVERAGE_CHARACTER_WIDTH = 7;
+
+export function ComplexIntroduction({ complex }: { complex: Complex }) {
+  const { t } = useTranslation();
+  const { contentWidth } = useWindowLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { name, address, description } = complex;
+  const isLong =
+    description.length * AVERAGE_CHARACTER_WIDTH >
+    contentWidth * COLLAPSED_LINE_COUNT;
+
+  return (
+    <View style={styles.introduction}>
+      <Text role="heading" variant="title" color="navy">
+        {name}
+      </Text>
+      {address !== "" && (
+        <View style={styles.address}>
+          <Icon name="location-outline" size={18} color="textSecondary" />
+          <Text selectable color="textSecondary" style={commonStyles.fill}>
+            {address}
+          </Text>
+        </View>
+      )}
+      {description !== "" && (
+        <Text
+          numberOfLines={
+            isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined
+          }
+          style={styles.description}
+        >
+          {description}
+        </Text>
+      )}
+      {isLong && (
+        <TextButton
+          label={t(
+            isExpanded
+              ? "catalog.complex.readLess"
+              : "catalog.complex.readMore",
+          )}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    gap: spacing.xs,
+    padding: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+  address: { flexDirection: "row", gap: spacing.xs },
+  description: { marginTop: spacing.xs },
+  toggle: {
+    alignSelf: "flex-start",
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+});

@@ -1,0 +1,46 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import type { ComplexById } from "../../../hooks/catalog/useComplexById";
+import { useUndoableRemoval } from "../../../hooks/catalog/useUndoableRemoval";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { useWindowLayout } from "../../../hooks/useWindowLayout";
+import type { ShortlistEntry } from "../../../store/catalog/shortlist";
+import { gridStyles, NO_POSITION_ANCHORING } from "../gridLayout";
+import { UnitRow } from "../UnitRow";
+
+interface SavedUnitListProps {
+  entries: ShortlistEntry[];
+  complexById: ComplexById;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function SavedUnitList({
+  entries,
+  complexById,
+  onRefresh,
+}: SavedUnitListProps) {
+  const { columnCount } = useWindowLayout();
+  const pullToRefresh = usePullToRefresh(onRefresh);
+  const removeEntries = useUndoableRemoval("saved");
+  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
+
+  return (
+    <FlashList
+      data={newestFirst}
+      keyExtractor={({ unit }) => unit.id}
+      renderItem={({ item: entry }) => (
+        <UnitRow
+          unit={entry.unit}
+          fetchedAt={entry.fetchedAt}
+          complexName={complexById.get(entry.unit.complexId)?.name}
+          savedPrice={entry.addedPrice}
+          onUnsave={() => removeEntries([entry])}
+        />
+      )}
+      numColumns={columnCount}
+      maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+      contentContainerStyle={gridStyles.list}
+      {...pullToRefresh}
+    />
+  );
+}
