@@ -40,6 +40,13 @@ export async function createApplication({
       useDefaults: false,
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     },
+    // These concern HTML documents and browser plug-ins, which the API does not serve.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   application.get(OpenApiService).setApplication(application);
   return application;

@@ -1,4 +1,5 @@
 import { closeDatabase, connectDatabase } from "@novosel/database";
+import { pino } from "pino";
 import { createApplication } from "./createApplication.ts";
 import {
   type Environment,
@@ -33,6 +34,8 @@ async function runServer(environment: Environment): Promise<void> {
     database,
     mediaStorage: createMediaStorage(mediaSettings),
     accessTokenService: new ExpiringAccessTokenService(jwtSecret),
+    // Batches the lines of concurrent requests into one write, and flushes on exit.
+    logStream: pino.destination({ sync: false }),
   });
   await application.init();
   await application.listen(port, host).catch((error: Error) => {

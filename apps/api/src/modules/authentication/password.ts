@@ -21,4 +21,3 @@ export async function verifyPassword(
 export function toCanonicalEmail(email: string): string {
   return email.trim().toLowerCase();
 }
-export const normalizeEmail = toCanonicalEmail;

@@ -1,12 +1,12 @@
 import { Controller, Get, Param, Query, Res } from "@nestjs/common";
-import { ApiOkResponse } from "@nestjs/swagger";
+import { ApiOkResponse, ApiQuery } from "@nestjs/swagger";
 import { complexSchema, unitSchema } from "@novosel/domain";
 import type { FastifyReply } from "fastify";
 import { Access } from "../../common/access.ts";
+import { ApiError } from "../../common/apiError.ts";
 import { IdPipe } from "../../common/validation.ts";
 import { CatalogService } from "./catalog.service.ts";
 import { CatalogCache } from "./catalogCache.ts";
-import { UnitListQueryDto } from "./dto/unitListQuery.dto.ts";
 import { encodeResponse, sendEncodedResponse } from "./encodedResponse.ts";
 
 @Controller()
@@ -27,12 +27,17 @@ export class ListingsController {
   }
 
   @Get("complexes/:id/units")
+  @ApiQuery({ name: "status", enum: ["available"], required: false })
   @ApiOkResponse({ standardSchema: unitSchema.array() })
   async listUnits(
     @Param("id", IdPipe) complexId: string,
-    @Query() _query: UnitListQueryDto,
+    @Query("status") status: string | undefined,
     @Res() reply: FastifyReply,
   ): Promise<void> {
+    // Not a DTO: its validation would be a measurable share of this route's cost.
+    if (status !== undefined && status !== "available") {
+      throw new ApiError("invalid_request", 'status must be "available"');
+    }
     const response = await this.cache.getResponse(`units/${complexId}`, () =>
       this.catalogService.listUnits(complexId),
     );

@@ -9,6 +9,7 @@ import {
   type SyncResult,
 } from "@novosel/domain";
 import assert from "node:assert";
+import pLimit from "p-limit";
 import { ApiError } from "../../common/apiError.ts";
 import { InjectDatabase } from "../../infra/database/injectDatabase.ts";
 import { PhotoCleanupService } from "../photos/photoCleanup.service.ts";
@@ -20,12 +21,17 @@ import type { SyncRequestDto } from "./dto/syncRequest.dto.ts";
 import type { Outcomes } from "./operationLog.ts";
 import { syncInspection } from "./syncInspection.ts";
 
+/** Below the pool size of 10, so that a burst of syncs leaves connections for reads. */
+const MAX_CONCURRENT_TRANSACTIONS = 6;
+
 type ParsedOperation =
   | { id: string; operation: SyncOperation }
   | { id: string; operation: null; message: string };
 
 @Injectable()
 export class SyncService {
+  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_TRANSACTIONS);
+
   constructor(
     @InjectDatabase() private readonly database: Database,
     private readonly photoCleanupService: PhotoCleanupService,
@@ -53,8 +59,10 @@ export class SyncService {
         inspectionId,
         operations,
       };
-      const result = await runTransaction(this.database, (transaction) =>
-        syncInspection(transaction, batch),
+      const result = await this.limitConcurrency(() =>
+        runTransaction(this.database, (transaction) =>
+          syncInspection(transaction, batch),
+        ),
       );
       result.outcomes.forEach((outcome, id) => outcomes.set(id, outcome));
       if (result.detail) inspections.push(result.detail);
