@@ -25,11 +25,11 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps}>
       <View role="radiogroup" aria-label={sheetProps.title}>
-        {options.map(({ value, label }) => {
+        {options.map(({ value, label }, index) => {
           const isSelected = value === selectedValue;
           return (
             <Touchable
-              key={label}
+              key={index}
               role="radio"
               aria-label={label}
               aria-checked={isSelected}

@@ -8,10 +8,13 @@ import { TextButton } from "./TextButton";
 
 const VISIBLE_DURATION_MS = 6000;
 const BOTTOM_BAR_CLEARANCE = 92;
+const TAB_BAR_HEIGHT = 58;
 
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** The screen has both a bottom bar and the tab bar. */
+  isAboveBothBars?: boolean;
 }
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -39,16 +42,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     toast?.action?.onPress();
   }
 
+  const clearance =
+    BOTTOM_BAR_CLEARANCE + (toast?.isAboveBothBars ? TAB_BAR_HEIGHT : 0);
   return (
     <ShowToastContext value={setToast}>
       {children}
       {toast && (
-        <View
-          style={[
-            styles.overlay,
-            { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE },
-          ]}
-        >
+        <View style={[styles.overlay, { bottom: insets.bottom + clearance }]}>
           <View
             role="alert"
             style={[
