@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 import { findChromium } from "./support/findChromium.ts";
 
 // Workers load this file again and inherit the variable. Concurrent runs get separate directories.
@@ -9,6 +10,7 @@ export default defineConfig({
   globalSetup: "./support/globalSetup.ts",
   outputDir: `../test-results/${process.env.NOVOSEL_RUN_ID}`,
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
