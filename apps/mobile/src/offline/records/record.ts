@@ -84,7 +84,7 @@ export function createRecord(
 export function hasLocalWork(record: InspectionRecord): boolean {
   return (
     record.outbox.length > 0 ||
-    record.drafts.some((draft) => draft.hasChanges) ||
+    record.drafts.length > 0 ||
     record.photos.some((photo) => photo.uploadState !== "done")
   );
 }

@@ -29,36 +29,42 @@ export function buildQueueEntries(
   lookups: Lookups,
 ): InspectionQueueEntry[] {
   const { type, rooms, unitNumber, complexName } = record.snapshot.unit;
-  const location = {
-    inspectionId: record.snapshot.id,
-    unit: { type, rooms, unitNumber, complexName },
-  };
+  const unit = { type, rooms, unitNumber, complexName };
+  const inspectionId = record.snapshot.id;
 
   const operationEntries = groupEntries(record.outbox).map(
     ([entry, ...otherEntries]): InspectionQueueEntry => ({
-      ...location,
-      ...getStatus(entry.status, entry.errorCode),
-      ...describeEntries(entry, otherEntries, record, lookups),
       id: entry.operation.id,
+      inspectionId,
+      unit,
       createdAt: entry.operation.createdAt,
       operationIds: [entry, ...otherEntries].map((e) => e.operation.id),
+      ...getStatus(entry.status, entry.errorCode),
+      ...describeEntries(entry, otherEntries, record, lookups),
     }),
   );
 
   const photoEntries = listSeparatePhotos(record).map(
-    ({ id, remarkId, ...photo }): InspectionQueueEntry => ({
-      ...location,
-      ...getStatus(
-        photo.uploadState === "failed" ? "rejected" : "pending",
-        photo.errorCode,
-      ),
-      kind: "photo",
+    ({
       id,
+      remarkId,
+      uploadState,
+      errorCode,
+      createdAt,
+    }): InspectionQueueEntry => ({
+      id,
+      inspectionId,
+      unit,
+      createdAt,
+      operationIds: [],
+      kind: "photo",
       photoId: id,
       remarkId,
       remarkNumber: lookups.remarksById[remarkId]?.sequenceNumber ?? null,
-      createdAt: photo.createdAt,
-      operationIds: [],
+      ...getStatus(
+        uploadState === "failed" ? "rejected" : "pending",
+        errorCode,
+      ),
     }),
   );
   return [...operationEntries, ...photoEntries];

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
+import { useReconnectCount } from "../../hooks/useReconnectCount";
 import { useInspectionValue, useWorkspace } from "./hooks";
 
 interface Resolution {
@@ -14,9 +15,10 @@ export function usePhotoUri(inspectionId: string, photoId: string) {
     const photo = view.photosById[photoId];
     return !photo || photo.isLocal ? "local" : photo.remoteKey;
   });
+  const reconnectCount = useReconnectCount();
   const [reloadCount, setReloadCount] = useState(0);
   const [resolution, setResolution] = useState<Resolution | null>(null);
-  const requestKey = `${photoId}/${source}/${reloadCount}`;
+  const requestKey = `${photoId}/${source}/${reloadCount}/${reconnectCount}`;
 
   useEffect(() => {
     let isCurrent = true;

@@ -126,3 +126,12 @@ export function buildInspectionDetail(
     ...overrides,
   };
 }
+
+/** Has the items "item-0" to "item-<itemCount - 1>" in one section. */
+export function buildLargeTemplate(itemCount: number): ChecklistTemplate {
+  const items = Array.from({ length: itemCount }, (_, index) => ({
+    id: `item-${index}`,
+    text: `Item ${index}`,
+  }));
+  return buildTemplate({ sections: [{ id: "all", title: "All", items }] });
+}

@@ -3,6 +3,7 @@ import type { FakeStaffData } from "./fakeStaffBackend";
 import { TestPhone } from "./testPhone";
 
 export const INSPECTION_ID = "inspection-1";
+export const MARK_WALLS_OK = [{ itemId: "walls", state: "ok" as const }];
 
 /** Returns a phone on which the first staff member has signed in and downloaded everything. */
 export async function setUpWorkspace(data: Partial<FakeStaffData> = {}) {

@@ -24,7 +24,6 @@ export class TestPhone {
   readonly storage = createMemoryKeyValueStorage();
   readonly tokenStorage = createMemoryTokenStorage();
   readonly fileStorage = createMemoryFileStorage();
-  readonly clock = createManualClock(Date.now());
   services!: StaffServices;
   photoBytes: Uint8Array<ArrayBuffer> | undefined;
   private process = { isKilled: false };
@@ -32,6 +31,7 @@ export class TestPhone {
   constructor(
     private readonly apiBaseUrl: string,
     private readonly httpAdapter: Extract<HttpAdapter, CallableFunction>,
+    readonly clock = createManualClock(),
   ) {}
 
   get workspace() {
