@@ -77,6 +77,7 @@ test("a catalog viewed once shows the same complexes and units offline, with the
   await catalog.getButton("Brickworks Quarter").click();
   await catalog.showUnits("commercial");
   const onlineRows = await catalog.unitRows.allInnerTexts();
+  await catalog.waitUntilCached("/units?");
 
   await app.setAirplaneMode(true);
   await app.launch();

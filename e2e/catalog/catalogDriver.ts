@@ -130,6 +130,11 @@ class CatalogDriver {
     await this.getButton(this.t("common.back")).click();
   }
 
+  /** The app writes its cache in the background, so a relaunch right after a load could precede the write. */
+  async waitUntilCached(path: string): Promise<void> {
+    await expect.poll(() => this.page.evaluate(readCacheIndex)).toContain(path);
+  }
+
   private getUnitCheckbox(
     listName: "compared" | "saved",
     { unitNumber }: { unitNumber: string | null },
@@ -139,6 +144,20 @@ class CatalogDriver {
       name: this.t(`catalog.${listName}.toggle`, { unit }),
     });
   }
+}
+
+/** Runs in the page, on the database of dev/preview/standIns/keyValueStorage.ts. */
+function readCacheIndex(): Promise<string> {
+  return new Promise((resolve) => {
+    const opening = indexedDB.open("novosel-key-values");
+    opening.onsuccess = () => {
+      const reading = opening.result
+        .transaction("values")
+        .objectStore("values")
+        .get("cache/index");
+      reading.onsuccess = () => resolve(String(reading.result));
+    };
+  });
 }
 
 /** Returns the available apartments of Brickworks Quarter in the list's default order. */

@@ -53,6 +53,7 @@ test("complexes without data", async ({
 test("complexes offline", async ({ page, app, catalog, t, captureScreen }) => {
   await app.launch();
   await expect(catalog.getButton("Brickworks Quarter")).toBeVisible();
+  await catalog.waitUntilCached("/complexes");
   await app.setAirplaneMode(true);
   await app.launch();
   await expect(page.getByRole("alert")).toBeVisible();

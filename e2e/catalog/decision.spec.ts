@@ -98,6 +98,7 @@ test("the mortgage estimate remembers its inputs after an offline relaunch", asy
   await page.getByLabel("Rate, % a year").fill("12");
   await expect(catalog.getText("88,087 ₽")).toBeVisible();
 
+  await catalog.waitUntilCached(unitLink);
   await app.setAirplaneMode(true);
   await app.launch(unitLink);
 

@@ -68,6 +68,7 @@ test("unit detail without the API", async ({
 
   api.setFaults({ latencyMs: 0 });
   await catalog.openUnitList();
+  await catalog.waitUntilCached("/units?");
   await app.setAirplaneMode(true);
   await app.launch(`units/${available}`);
   await expect(page.getByRole("alert")).toBeVisible();

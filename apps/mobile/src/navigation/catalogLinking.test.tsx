@@ -88,7 +88,7 @@ it("requests nothing for a unit id that is not a UUID", async () => {
 it("says that a linked complex is unknown", async () => {
   await launchFromLink(COMPLEX_LINK, createCatalogTestBed([], []));
 
-  expect(await screen.findByText("Not in the catalogue")).toBeVisible();
+  expect(await screen.findByText("Complex not found")).toBeVisible();
 });
 
 it("finds a linked unit offline in its complex's stored list", async () => {

@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useServices } from "../../services";
 import { spacing } from "../../theme";
-import { commonStyles, Picture, Touchable } from "../ui";
+import { commonStyles, Picture } from "../ui";
 import { ImageViewer } from "../viewer/ImageViewer";
+import { PictureButton } from "./PictureButton";
 
 export interface CatalogImage {
   path: string;
@@ -83,13 +84,12 @@ export function ImageCarousel({
         style={{ height }}
       >
         {images.map((image, index) => (
-          <Touchable
+          <PictureButton
             key={image.label}
-            aria-label={t("catalog.images.openFullScreen", {
+            label={t("catalog.images.openFullScreen", {
               image: image.label,
             })}
             onPress={() => setViewerIndex(index)}
-            style={commonStyles.fill}
           >
             {/* Full-size bitmaps are large, so only the neighbours of the page stay mounted. */}
             {Math.abs(index - pageIndex) <= 1 && (
@@ -99,7 +99,7 @@ export function ImageCarousel({
                 style={[commonStyles.fill, image.isPlan && styles.plan]}
               />
             )}
-          </Touchable>
+          </PictureButton>
         ))}
       </Pager>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -4,8 +4,8 @@ import { colors, radii, sizes, spacing } from "../../theme";
 import { commonStyles, Icon, OptionSheet, Text, Touchable } from "../ui";
 
 interface SelectFieldProps<Value> {
-  /** The accessible name, and the title of the options. */
   label: string;
+  sheetTitle?: string;
   prefix?: string;
   options: readonly { value: Value; label: string; shortLabel?: string }[];
   selectedValue: Value;
@@ -15,6 +15,7 @@ interface SelectFieldProps<Value> {
 
 export function SelectField<Value>({
   label,
+  sheetTitle = label,
   prefix,
   isInvalid,
   ...selection
@@ -34,7 +35,7 @@ export function SelectField<Value>({
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${valueText}`}
+        aria-label={[`${label}:`, prefix, valueText].filter(Boolean).join(" ")}
         aria-expanded={isOpen}
         onPress={openOptions}
         style={[styles.field, isInvalid && styles.invalid]}
@@ -52,7 +53,7 @@ export function SelectField<Value>({
       </Touchable>
       <OptionSheet
         {...selection}
-        title={label}
+        title={sheetTitle}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />

@@ -55,8 +55,8 @@ export const UnitRow = memo(function UnitRow({
   const difference = unit.price - savedPrice;
   const priceChange =
     difference !== 0 &&
-    t("catalog.saved.priceChange", {
-      change: format.formatPriceChange(difference),
+    t(difference < 0 ? "catalog.saved.priceDown" : "catalog.saved.priceUp", {
+      amount: format.formatPrice(Math.abs(difference)),
     });
 
   const footer = (
@@ -87,11 +87,7 @@ export const UnitRow = memo(function UnitRow({
         style={styles.link}
       >
         <View style={styles.columns}>
-          <UnitThumbnail
-            unit={unit}
-            width={thumbnailSize}
-            height={thumbnailSize}
-          />
+          <View style={{ width: thumbnailSize, height: thumbnailSize }} />
           <View style={commonStyles.fill}>
             <Text
               variant="price"
@@ -124,6 +120,14 @@ export const UnitRow = memo(function UnitRow({
         </View>
         {isNarrow && footer}
       </Touchable>
+      {/* Outside the button, whose label would hide the placeholder's text from screen readers. */}
+      <View style={styles.thumbnail}>
+        <UnitThumbnail
+          unit={unit}
+          width={thumbnailSize}
+          height={thumbnailSize}
+        />
+      </View>
       <SaveButton
         unit={unit}
         fetchedAt={fetchedAt}
@@ -143,6 +147,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, marginHorizontal: spacing.gutter / 2 },
   link: { flexGrow: 1, paddingVertical: spacing.lg },
   columns: { flexGrow: 1, flexDirection: "row", gap: spacing.md },
+  thumbnail: { position: "absolute", top: spacing.lg, pointerEvents: "none" },
   price: { marginRight: sizes.touchTarget - spacing.lg },
   summary: { marginTop: spacing.xs + 2 },
   footer: {

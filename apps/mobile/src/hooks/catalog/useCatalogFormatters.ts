@@ -59,16 +59,9 @@ export function useCatalogFormatters() {
     return `${formatters.formatUnitTitle(unit)}, ${formatters.formatPrice(unit.price)}`;
   }
 
-  /** "Down 150,000 ₽" */
+  /** "−150,000 ₽" */
   function formatPriceChange(difference: number): string {
-    return t(
-      difference < 0
-        ? "catalog.shortlist.priceDown"
-        : "catalog.shortlist.priceUp",
-      {
-        amount: formatters.formatPrice(Math.abs(difference)),
-      },
-    );
+    return `${difference < 0 ? "−" : "+"}${formatters.formatPrice(Math.abs(difference))}`;
   }
 
   /** "from 5,150,000 ₽" */

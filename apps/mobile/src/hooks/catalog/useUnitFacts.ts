@@ -1,5 +1,6 @@
 import type { Unit } from "@novosel/domain";
 import { useTranslation } from "react-i18next";
+import { NO_VALUE } from "../../i18n/formatters";
 import { useCatalogFormatters } from "./useCatalogFormatters";
 
 interface UnitFact {
@@ -16,7 +17,7 @@ export function useUnitFacts(): UnitFact[] {
   return [
     {
       label: t("catalog.unit.fields.area"),
-      formatValue: ({ areaM2 }) => (areaM2 > 0 ? formatArea(areaM2) : null),
+      formatValue: ({ areaM2 }) => (areaM2 > 0 ? formatArea(areaM2) : NO_VALUE),
     },
     {
       label: t("catalog.unit.fields.rooms"),

@@ -35,7 +35,7 @@ export const catalog = {
     noUnitsHelp:
       "Everything here is reserved or sold. Units return when a reservation is released.",
     unitsOffline: "Connect once to load the units of this complex.",
-    notFound: "Not in the catalogue",
+    notFound: "Complex not found",
     availableCount: "{{count, number}} available",
     areaRange: "{{min}}–{{max}}\u00a0m²",
     showUnits: {
@@ -198,12 +198,11 @@ export const catalog = {
     andMore: "and {{count}} more",
     readFailed:
       "Stored data could not be opened, so changes made now will not be kept. Restart the app to try again.",
-    priceDown: "Down {{amount}}",
-    priceUp: "Up {{amount}}",
   },
   saved: {
     toggle: "Save {{unit}}",
-    priceChange: "{{change}} since you saved it",
+    priceDown: "Down {{amount}} since you saved it",
+    priceUp: "Up {{amount}} since you saved it",
     removed: "Removed from Saved",
     unavailable: "No longer available, so removed from Saved: {{units}}",
     storageReset:

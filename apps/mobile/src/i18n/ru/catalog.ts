@@ -42,7 +42,7 @@ export const catalog: RussianTranslation<typeof english> = {
     noUnitsHelp:
       "Всё забронировано или продано. Варианты вернутся, если бронь снимут.",
     unitsOffline: "Подключитесь, чтобы загрузить варианты в этом комплексе.",
-    notFound: "Нет в каталоге",
+    notFound: "Комплекс не найден",
     availableCount: "{{count, number}} в продаже",
     areaRange: "{{min}}–{{max}}\u00a0м²",
     showUnits: {
@@ -96,14 +96,17 @@ export const catalog: RussianTranslation<typeof english> = {
     title: "Сортировка",
     button: "Сортировка: {{sort}}",
     fields: { price: "Цена", area: "Площадь", pricePerM2: "За м²" },
-    price: { ascending: "Сначала дешевле", descending: "Сначала дороже" },
+    price: {
+      ascending: "Цена: сначала дешевле",
+      descending: "Цена: сначала дороже",
+    },
     area: {
-      ascending: "Сначала меньше по площади",
-      descending: "Сначала больше по площади",
+      ascending: "Площадь: сначала меньше",
+      descending: "Площадь: сначала больше",
     },
     pricePerM2: {
-      ascending: "Сначала дешевле за м²",
-      descending: "Сначала дороже за м²",
+      ascending: "За м²: сначала дешевле",
+      descending: "За м²: сначала дороже",
     },
   },
   filters: {
@@ -222,12 +225,11 @@ export const catalog: RussianTranslation<typeof english> = {
     andMore: "и ещё {{count}}",
     readFailed:
       "Не удалось открыть сохранённые данные, поэтому новые изменения не запишутся. Перезапустите приложение.",
-    priceDown: "Дешевле на {{amount}}",
-    priceUp: "Дороже на {{amount}}",
   },
   saved: {
     toggle: "В избранное: {{unit}}",
-    priceChange: "{{change}}, чем при сохранении",
+    priceDown: "Цена снизилась на {{amount}}",
+    priceUp: "Цена выросла на {{amount}}",
     removed: "Удалено из избранного",
     unavailable: "Снято с продажи и убрано из избранного: {{units}}",
     storageReset:

@@ -119,7 +119,7 @@ describe("the table", () => {
 
     await openTab("Compare");
 
-    expect(await screen.findByText("Up 120,000 ₽")).toBeVisible();
+    expect(await screen.findByText("+120,000 ₽")).toBeVisible();
   });
 });
 

@@ -52,7 +52,7 @@ it("gives each room count its area range and lowest price", async () => {
 
   expect(
     await screen.findByRole("button", { name: /^2 rooms/ }),
-  ).toHaveAccessibleName("2 rooms · 2 available · 61–74 m² · from 2,000,000 ₽");
+  ).toHaveAccessibleName("2 rooms · from 2,000,000 ₽ · 2 available · 61–74 m²");
 });
 
 it("opens the list filtered by a row's room count", async () => {

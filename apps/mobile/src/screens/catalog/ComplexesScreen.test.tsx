@@ -28,7 +28,7 @@ describe("a card", () => {
     expect(
       await screen.findByRole("button", { name: /^Brickworks/ }),
     ).toHaveAccessibleName(
-      "Brickworks Quarter · Lefortovo · from 5,150,000 ₽ · 148 units available · Completion from Q2 2099",
+      "Brickworks Quarter · from 5,150,000 ₽ · Lefortovo · 148 units available · Completion from Q2 2099",
     );
   });
 

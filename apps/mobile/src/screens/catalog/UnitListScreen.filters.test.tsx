@@ -54,7 +54,7 @@ describe("the sheet", () => {
 
   it("applies a completion quarter", async () => {
     await renderFilters();
-    await pressButton("Earliest completion: Any");
+    await pressButton("Completion: From Any");
     await pressControl("radio", "Q3 2099");
 
     await pressButton(/^Apply/);

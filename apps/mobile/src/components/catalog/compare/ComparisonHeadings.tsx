@@ -32,7 +32,8 @@ export function ComparisonHeadings({
       <Touchable
         key={unit.id}
         aria-label={joinDetails(
-          format.formatUnitName(unit),
+          format.formatPrice(unit.price),
+          format.formatUnitTitle(unit),
           complexName,
           priceChange,
         )}

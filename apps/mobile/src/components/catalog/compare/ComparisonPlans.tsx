@@ -6,6 +6,7 @@ import { useUndoableRemoval } from "../../../hooks/catalog/useUndoableRemoval";
 import type { ShortlistEntry } from "../../../store/catalog/shortlist";
 import { colors, radii, spacing } from "../../../theme";
 import { commonStyles, Icon, Text, Touchable } from "../../ui";
+import { PictureButton } from "../PictureButton";
 import { UnitThumbnail } from "../UnitThumbnail";
 import { columnStyles } from "./columnLayout";
 
@@ -33,12 +34,12 @@ export function ComparisonPlans({
     <View style={[columnStyles.columns, styles.plans]}>
       {entries.map((entry) => (
         <View key={entry.unit.id}>
-          <Touchable
-            aria-label={`${t("catalog.images.plan")}: ${formatUnitName(entry.unit)}`}
+          <PictureButton
+            label={`${t("catalog.images.plan")}: ${formatUnitName(entry.unit)}`}
             onPress={() => openUnit(entry.unit)}
           >
             <UnitThumbnail unit={entry.unit} {...size} />
-          </Touchable>
+          </PictureButton>
           <Touchable
             aria-label={t("catalog.compared.remove", {
               unit: formatUnitName(entry.unit),

@@ -46,29 +46,51 @@ export const ComplexCard = memo(function ComplexCard({
     availableUnitCount === 0
       ? t("catalog.complexes.noUnits")
       : t("catalog.complexes.availableCount", { count: availableUnitCount });
+  const placeholderText = coverPath ? undefined : t("catalog.images.noPhotos");
   const fromPrice = minPrice !== null && formatFromPrice(minPrice);
 
   return (
     <Touchable
       aria-label={joinDetails(
         name,
-        district,
         fromPrice,
+        district,
         availability,
+        placeholderText,
         completion,
       )}
       onPress={() => openComplex(complex.id)}
       style={[gridStyles.cell, styles.card]}
     >
-      <View style={styles.coverFrame}>
+      <View style={styles.lines}>
+        {" "}
+        <View style={styles.line}>
+          <Text
+            variant="control"
+            weight="semibold"
+            numberOfLines={2}
+            style={commonStyles.fill}
+          >
+            {name}
+          </Text>
+          {minPrice !== null && <FromPrice price={minPrice} />}
+        </View>
+        <View style={styles.line}>
+          <Text
+            color="textSecondary"
+            numberOfLines={1}
+            style={commonStyles.fill}
+          >
+            {district}
+          </Text>
+          <Text color="textSecondary">{availability}</Text>
+        </View>
+      </View>
+      <View>
         <Picture
           uri={getMediaUrl(coverPath, "full")}
           fallbackUri={getMediaUrl(coverPath, "thumbnail")}
-          placeholderText={t(
-            coverPath
-              ? "catalog.images.photoNotSaved"
-              : "catalog.images.noPhotos",
-          )}
+          placeholderText={placeholderText}
           style={styles.cover}
         />
         {completion ? (
@@ -79,30 +101,20 @@ export const ComplexCard = memo(function ComplexCard({
           />
         ) : null}
       </View>
-      <View style={styles.line}>
-        <Text
-          variant="control"
-          weight="semibold"
-          numberOfLines={2}
-          style={commonStyles.fill}
-        >
-          {name}
-        </Text>
-        {minPrice !== null && <FromPrice price={minPrice} />}
-      </View>
-      <View style={styles.line}>
-        <Text color="textSecondary" numberOfLines={1} style={commonStyles.fill}>
-          {district}
-        </Text>
-        <Text color="textSecondary">{availability}</Text>
-      </View>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  coverFrame: { marginBottom: spacing.sm },
+  // Reversed, so that the name is read first and the cover is drawn first.
+  card: {
+    flexDirection: "column-reverse",
+    justifyContent: "flex-end",
+    gap: spacing.sm + 2,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  lines: { gap: 2 },
   cover: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radii.card },
   completion: {
     position: "absolute",

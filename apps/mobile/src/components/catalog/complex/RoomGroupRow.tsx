@@ -43,7 +43,7 @@ export function RoomGroupRow({
 
   return (
     <Touchable
-      aria-label={joinDetails(title, details, formatFromPrice(minPrice))}
+      aria-label={joinDetails(title, formatFromPrice(minPrice), details)}
       onPress={onPress}
       style={[commonStyles.row, commonStyles.dividerBelow, styles.row]}
     >

@@ -53,7 +53,8 @@ export function QuarterRangeField({
         {RANGE_BOUNDS.map((bound) => (
           <SelectField
             key={bound}
-            label={t(`catalog.filters.quarterLabels.${bound}`)}
+            label={label}
+            sheetTitle={t(`catalog.filters.quarterLabels.${bound}`)}
             prefix={t(`catalog.filters.quarterBounds.${bound}`)}
             options={options}
             selectedValue={range[bound]}

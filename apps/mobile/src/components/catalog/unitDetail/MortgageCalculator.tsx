@@ -45,7 +45,7 @@ export function MortgageCalculator({ price }: { price: number }) {
           isInvalid={isInvalid}
           keyboardType={field === "termYears" ? "number-pad" : "decimal-pad"}
           returnKeyType="done"
-          selectTextOnFocus
+
           maxLength={MAX_INPUT_LENGTH}
         />
       </FormField>

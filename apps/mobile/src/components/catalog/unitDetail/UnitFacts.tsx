@@ -13,7 +13,6 @@ export function UnitFacts({ unit }: { unit: Unit }) {
   const facts = useUnitFacts()
     .map(({ label, formatValue }) => ({ label, value: formatValue(unit) }))
     .filter(({ value }) => value !== null);
-  if (facts.length === 0) return null;
 
   const hasLongValue = facts.some(
     ({ value }) => (value?.length ?? 0) > MAX_SINGLE_ROW_VALUE_LENGTH,

@@ -1,17 +1,26 @@
 import type { Unit } from "@novosel/domain";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useMediaUrl } from "../../../hooks/useMediaUrl";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { colors, radii, spacing } from "../../../theme";
-import { commonStyles, Icon, Picture, ScrollArea, Touchable } from "../../ui";
+import {
+  commonStyles,
+  Icon,
+  Picture,
+  Pill,
+  ScrollArea,
+  Touchable,
+} from "../../ui";
 import { ImageCarousel, useCatalogImages } from "../ImageCarousel";
 
 const ASPECT_RATIO = 390 / 250;
 const MAX_HEIGHT = 420;
 
 export function UnitGallery({ unit }: { unit: Unit }) {
+  const { t } = useTranslation();
   const { formatUnitTitle } = useFormatters();
   const { contentWidth } = useWindowLayout();
   const getMediaUrl = useMediaUrl();
@@ -30,6 +39,13 @@ export function UnitGallery({ unit }: { unit: Unit }) {
         <View style={[commonStyles.centered, styles.expandHint]}>
           <Icon name="expand-outline" />
         </View>
+        {unit.planUrl === null && (
+          <Pill
+            tone="neutral"
+            label={t("catalog.images.noPlan")}
+            style={styles.noPlan}
+          />
+        )}
       </ImageCarousel>
       {images.length > 1 && (
         <ScrollArea
@@ -72,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
+  noPlan: { position: "absolute", left: spacing.gutter, bottom: spacing.md },
   thumbnails: {
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
