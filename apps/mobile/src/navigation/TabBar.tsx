@@ -91,9 +91,6 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
           size={22}
           color={color}
         />
-        {badgeCount > 0 && (
-          <CountBadge count={badgeCount} style={styles.badge} />
-        )}
       </View>
       <Text
         variant="tab"
@@ -104,6 +101,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       >
         {label}
       </Text>
+      {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
     </Touchable>
   );
 }
@@ -124,5 +122,5 @@ const styles = StyleSheet.create({
   },
   indicator: { width: 56, height: 30, borderRadius: radii.round },
   selectedIndicator: { backgroundColor: colors.tintStrong },
-  badge: { position: "absolute", top: -4, right: -2 },
+  badge: { position: "absolute", top: 2, left: "50%", marginLeft: spacing.sm },
 });
