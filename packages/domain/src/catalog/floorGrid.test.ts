@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { buildFloorGrid, groupUnitsByLocation } from "./floorGrid.ts";
+import {
+  buildFloorGrid,
+  countGridColumns,
+  groupUnitsByLocation,
+} from "./floorGrid.ts";
 import { buildUnit } from "./testing/builders.ts";
 
 function listGridFloors(floors) {
@@ -41,6 +45,19 @@ describe("buildFloorGrid", () => {
     ]);
   });
 });
+
+it.each([
+  [2, 4],
+  [12, 12],
+  [13, 4],
+])(
+  "gives a floor of %d units %d columns where 4 are visible",
+  (unitCount, expectedColumnCount) => {
+    const units = Array.from({ length: unitCount }, () => buildUnit());
+
+    expect(countGridColumns(units, 4)).toBe(expectedColumnCount);
+  },
+);
 
 it("groups units by building in natural order", () => {
   const units = ["10", "2", "10"].map((building) => buildUnit({ building }));

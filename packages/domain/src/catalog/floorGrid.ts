@@ -4,6 +4,8 @@ import { sortUnits } from "./sorting.ts";
 /** A larger gap comes from a mistyped floor, and gets no rows. */
 const MAX_EMPTY_FLOOR_COUNT = 100;
 
+const MAX_SINGLE_ROW_UNIT_COUNT = 12;
+
 export interface UnitGroup {
   name: string;
   units: Unit[];
@@ -28,6 +30,24 @@ export function groupUnitsByLocation(
     .sort((left, right) =>
       left.name.localeCompare(right.name, "ru", { numeric: true }),
     );
+}
+
+/**
+ * Returns enough columns for every floor to be one row. Where a floor has too many units for
+ * that, as a car park does, rows wrap at visibleColumnCount instead.
+ */
+export function countGridColumns(
+  units: readonly Unit[],
+  visibleColumnCount: number,
+): number {
+  const floorGroups = [...groupUnits(units, (unit) => unit.floor).values()];
+  const columnCount = Math.max(
+    visibleColumnCount,
+    ...floorGroups.map((group) => group.length),
+  );
+  return columnCount > MAX_SINGLE_ROW_UNIT_COUNT
+    ? visibleColumnCount
+    : columnCount;
 }
 
 /** Lays out one section from its highest floor that has a unit down to its lowest, smallest unit first. */

@@ -43,10 +43,12 @@ export function useCatalogFormatters() {
         });
   }
 
-  /** "2-room apartment · 61.0 m²" */
+  /** "2-room apartment · 61.0 m²", or without rooms "Parking space P-12 · 14.0 m²" */
   function formatUnitSummary(unit: Unit): string {
     return joinDetails(
-      formatters.formatUnitKind(unit),
+      unit.rooms === null
+        ? formatters.formatUnitTitle(unit)
+        : formatters.formatUnitKind(unit),
       unit.type !== "apartment" &&
         unit.rooms !== null &&
         formatRooms(unit.rooms),

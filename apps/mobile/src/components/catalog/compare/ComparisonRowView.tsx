@@ -1,13 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from "react-native-reanimated";
 import type { HighlightedRow } from "../../../hooks/catalog/useComparisonRows";
 import { joinDetails, NO_VALUE } from "../../../i18n/formatters";
 import { colors, radii, spacing } from "../../../theme";
 import { commonStyles, Icon, Text } from "../../ui";
+import { PinnedLabel } from "../HorizontalScrollArea";
 import { columnStyles } from "./columnLayout";
 
 interface ComparisonRowViewProps {
@@ -15,20 +12,14 @@ interface ComparisonRowViewProps {
   /** The title of each column's unit, for screen readers. */
   unitTitles: string[];
   columnWidth: number;
-  /** The table's sideways offset, which the label follows to stay in view. */
-  scrollX: SharedValue<number>;
 }
 
 export function ComparisonRowView({
   row,
   unitTitles,
   columnWidth,
-  scrollX,
 }: ComparisonRowViewProps) {
   const { t } = useTranslation();
-  const labelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: scrollX.get() }],
-  }));
 
   function renderValue(value: string | null, index: number) {
     const isBest = row.bestIndexes?.includes(index) ?? false;
@@ -68,11 +59,11 @@ export function ComparisonRowView({
 
   return (
     <View style={[commonStyles.dividerBelow, styles.row]}>
-      <Animated.View style={[styles.label, labelStyle]}>
+      <PinnedLabel style={styles.label}>
         <Text variant="caption" color="textSecondary">
           {row.label}
         </Text>
-      </Animated.View>
+      </PinnedLabel>
       <View style={columnStyles.columns}>{row.values.map(renderValue)}</View>
     </View>
   );

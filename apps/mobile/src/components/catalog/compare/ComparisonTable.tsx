@@ -2,10 +2,6 @@ import { hasDifferentValues } from "@novosel/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from "react-native-reanimated";
 import { useComparisonRows } from "../../../hooks/catalog/useComparisonRows";
 import type { ComplexById } from "../../../hooks/catalog/useComplexById";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -13,6 +9,7 @@ import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import type { ShortlistEntry } from "../../../store/catalog/shortlist";
 import { spacing } from "../../../theme";
 import { commonStyles, ScrollArea, Text } from "../../ui";
+import { HorizontalScrollArea } from "../HorizontalScrollArea";
 import { useColumnLayout } from "./columnLayout";
 import { ComparisonHeadings } from "./ComparisonHeadings";
 import { ComparisonPlans } from "./ComparisonPlans";
@@ -36,10 +33,6 @@ export function ComparisonTable({
   const { formatUnitTitle } = useFormatters();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [isDifferencesOnly, setIsDifferencesOnly] = useState(false);
-  const scrollX = useSharedValue(0);
-  const trackScrollX = useAnimatedScrollHandler((event) =>
-    scrollX.set(event.contentOffset.x),
-  );
 
   const units = entries.map(({ unit }) => unit);
   const hasSeveralUnits = units.length > 1;
@@ -61,43 +54,35 @@ export function ComparisonTable({
           onChange={setIsDifferencesOnly}
         />
       )}
-      <Animated.ScrollView
-        horizontal
-        bounces={false}
-        onScroll={trackScrollX}
-        style={commonStyles.fill}
-      >
-        <View style={{ width: tableWidth }}>
-          <ScrollArea
-            stickyHeaderIndices={[HEADINGS_INDEX]}
-            refreshControl={<RefreshControl {...pullToRefresh} />}
-            style={commonStyles.fill}
-          >
-            <ComparisonPlans entries={entries} columnWidth={columnWidth} />
-            <ComparisonHeadings
-              entries={entries}
-              complexById={complexById}
-              columnWidth={columnWidth}
-            />
-            <View style={styles.rows}>
-              {rows.map((row, index) => (
-                <ComparisonRowView
-                  key={index}
-                  row={row}
-                  unitTitles={units.map(formatUnitTitle)}
-                  columnWidth={columnWidth}
-                  scrollX={scrollX}
-                />
-              ))}
-              {rows.length === 0 && (
-                <Text color="textSecondary" style={styles.noDifferences}>
-                  {t("catalog.compared.noDifferences")}
-                </Text>
-              )}
-            </View>
-          </ScrollArea>
-        </View>
-      </Animated.ScrollView>
+      <HorizontalScrollArea contentWidth={tableWidth}>
+        <ScrollArea
+          stickyHeaderIndices={[HEADINGS_INDEX]}
+          refreshControl={<RefreshControl {...pullToRefresh} />}
+          style={commonStyles.fill}
+        >
+          <ComparisonPlans entries={entries} columnWidth={columnWidth} />
+          <ComparisonHeadings
+            entries={entries}
+            complexById={complexById}
+            columnWidth={columnWidth}
+          />
+          <View style={styles.rows}>
+            {rows.map((row, index) => (
+              <ComparisonRowView
+                key={index}
+                row={row}
+                unitTitles={units.map(formatUnitTitle)}
+                columnWidth={columnWidth}
+              />
+            ))}
+            {rows.length === 0 && (
+              <Text color="textSecondary" style={styles.noDifferences}>
+                {t("catalog.compared.noDifferences")}
+              </Text>
+            )}
+          </View>
+        </ScrollArea>
+      </HorizontalScrollArea>
     </>
   );
 }

@@ -8,9 +8,9 @@ import { useCatalogNavigation } from "../../../hooks/catalog/useCatalogNavigatio
 import { joinDetails, NO_VALUE } from "../../../i18n/formatters";
 import { colors, radii, spacing } from "../../../theme";
 import { commonStyles, Text, Touchable } from "../../ui";
+import { PinnedLabel } from "../HorizontalScrollArea";
+import { CELL_GAP, FLOOR_LABEL_WIDTH } from "./gridMetrics";
 
-export const FLOOR_LABEL_WIDTH = 26;
-export const CELL_GAP = 6;
 const CELL_HEIGHT = 46;
 
 interface FloorRowProps {
@@ -88,18 +88,19 @@ export const FloorRow = memo(function FloorRow({
 
   return (
     <View style={styles.row}>
-      <Text
-        variant="metadata"
-        weight="semibold"
-        color="textSecondary"
-        maxFontSizeMultiplier={1.2}
-        style={styles.floor}
-      >
-        {row.lineIndex === 0 ? (row.floor ?? NO_VALUE) : ""}
-      </Text>
+      <PinnedLabel style={styles.floor}>
+        <Text
+          variant="metadata"
+          weight="semibold"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+        >
+          {row.lineIndex === 0 ? (row.floor ?? NO_VALUE) : ""}
+        </Text>
+      </PinnedLabel>
       {row.units.map(renderCell)}
       {row.units.length === 0 && (
-        <View style={[commonStyles.centered, styles.emptyFloor]}>
+        <View style={styles.emptyFloor}>
           <Text variant="caption" color="textSecondary">
             {t(
               isFiltered
@@ -120,7 +121,15 @@ const styles = StyleSheet.create({
     gap: CELL_GAP,
     paddingVertical: CELL_GAP / 2,
   },
-  floor: { width: FLOOR_LABEL_WIDTH },
+  floor: {
+    zIndex: 1,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    width: FLOOR_LABEL_WIDTH,
+    paddingLeft: spacing.gutter,
+    backgroundColor: colors.surface,
+  },
+
   cell: {
     minHeight: CELL_HEIGHT,
     paddingVertical: spacing.xs,
@@ -133,6 +142,8 @@ const styles = StyleSheet.create({
   emptyFloor: {
     flex: 1,
     minHeight: 30,
+    justifyContent: "center",
+    paddingLeft: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
   },
