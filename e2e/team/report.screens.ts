@@ -12,7 +12,7 @@ import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import type { TeamDriver } from "./teamDriver.ts";
-import { test } from "./test.ts";
+import { expect, test } from "./test.ts";
 
 const REMARK_COUNT = 60;
 const LONG_TEXT =
@@ -84,8 +84,11 @@ test("report without remarks", async ({ app, editor, team }) => {
   await printReport(team, "report-0-remarks");
 });
 
-test("draft report made offline", async ({ app, editor, team }) => {
+test("draft report made offline", async ({ app, editor, team, t }) => {
   await app.signIn("inspector");
+  await expect(team.getButton("214")).toHaveAccessibleName(
+    new RegExp(t("inspection.card.ready")),
+  );
   await editor.openInspection("214");
   await app.setAirplaneMode(true);
   await printReport(team, "report-draft-offline");

@@ -89,14 +89,12 @@ it("prints A4 with margins, from options on iOS and from CSS on Android", async 
 
 it("inlines a reduced image and deletes its temporary file", async () => {
   const file = writeCacheFile("reduced.jpg", "jpeg");
-  jest
-    .mocked(resizeImage)
-    .mockResolvedValue({
-      uri: file.uri,
-      base64: "AAAA",
-      width: 800,
-      height: 600,
-    });
+  jest.mocked(resizeImage).mockResolvedValue({
+    uri: file.uri,
+    base64: "AAAA",
+    width: 800,
+    height: 600,
+  });
 
   const image = await nativeSharing.createInlineImage("file:///photo.jpg", 800);
 

@@ -33,7 +33,7 @@ export function buildReportHtml(
     sections: describeSections(view),
     severities: SEVERITIES.map((severity) => ({
       severity,
-      label: t(`common.severity.${severity}`),
+      label: t(`report.severityTotals.${severity}`),
       count: view.remarks.filter((remark) => remark.severity === severity)
         .length,
     })).reverse(),

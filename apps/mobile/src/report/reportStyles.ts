@@ -48,15 +48,15 @@ dd { font-size: 11pt; font-weight: 600; }
 
 .checklist th, .checklist td { padding: 2mm 0; border-bottom: 0.75pt solid ${colors.divider}; vertical-align: top; }
 .checklist th { white-space: nowrap; }
-.checklist .count { width: 10%; padding-left: 3mm; text-align: right; }
-.checklist .numbers { width: 24%; padding-left: 8mm; }
+.checklist .count { width: 8%; padding-left: 4mm; text-align: right; }
+.checklist .numbers { width: 30%; padding-left: 8mm; }
 .checklist .defects { font-weight: 700; color: ${colors.error}; }
 .checklist .total td { border-bottom: 0; font-weight: 700; }
 
 .badge { display: block; width: 7mm; height: 7mm; }
 .badge circle { stroke: ${colors.surface}; stroke-width: 1.5; }
 .badge text { font-size: 10.5px; font-weight: 700; text-anchor: middle; }
-.plan { position: relative; margin: 2mm auto 4mm; }
+.plan { position: relative; margin: 3mm auto 6mm; }
 .plan img { display: block; width: 100%; }
 .pin { position: absolute; margin: -3.5mm 0 0 -3.5mm; }
 .legend { text-align: center; }
@@ -68,12 +68,12 @@ dd { font-size: 11pt; font-weight: 600; }
 .remark h3 { font-size: 10pt; color: ${colors.navy}; }
 .severity { float: right; margin-left: 4mm; padding: 0.5mm 2.5mm; border-radius: 1.5mm; font-size: 8.5pt; font-weight: 700; }
 .text { margin: 1.2mm 0; font-size: 11pt; white-space: pre-wrap; }
-.photo { display: inline-block; height: 39mm; max-width: 98%; margin: 2mm 2mm 0 0; border-radius: 1.5mm; object-fit: contain; vertical-align: top; }
-.photo.missing { width: 52mm; border: 0.75pt dashed ${colors.textPlaceholder}; line-height: 39mm; text-align: center; color: ${colors.textSecondary}; }
+.photo { display: inline-block; height: 38mm; max-width: 32%; margin: 2mm 1.3% 0 0; object-fit: contain; vertical-align: top; }
+.photo.missing { width: 32%; height: 14mm; border: 0.75pt dashed ${colors.textPlaceholder}; line-height: 13.5mm; text-align: center; color: ${colors.textSecondary}; }
 
 .signatures { table-layout: fixed; }
 .signatures th { width: 28%; padding-bottom: 3.5mm; font-size: 10pt; color: ${colors.text}; vertical-align: bottom; }
-.signatures td { padding: 3mm 0 0 5mm; font-size: 7pt; color: ${colors.textSecondary}; vertical-align: bottom; }
+.signatures td { padding: 4mm 0 0 5mm; font-size: 7pt; color: ${colors.textSecondary}; vertical-align: bottom; }
 .signatures .name { width: 33%; }
 .signatures .date { width: 17%; }
 .signatures div { min-height: 5.5mm; border-bottom: 0.75pt solid ${colors.textSecondary}; font-size: 10pt; color: ${colors.text}; }

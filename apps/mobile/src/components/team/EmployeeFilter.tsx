@@ -29,7 +29,10 @@ export function EmployeeFilter({ staffId, onChange }: EmployeeFilterProps) {
       label: joinDetails(name, !active && t("team.deactivated")),
     })),
   ];
-  const selectedLabel = options.find(({ value }) => value === staffId)?.label;
+  const selectedLabel =
+    staffId === undefined
+      ? t("team.inspections.allEmployees")
+      : staffMembers.find(({ id }) => id === staffId)?.name;
 
   function openSheet(): void {
     void refresh();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useOpenContact } from "../../hooks/useOpenContact";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
-import { spacing } from "../../theme";
+import { colors, spacing } from "../../theme";
 import { Avatar, commonStyles, Pill, Text } from "../ui";
 import { ActionRow } from "./ActionRow";
 import { RateNote } from "./RateNote";
@@ -42,7 +42,7 @@ function EmployeeProfile({ staff }: Pick<StaffReward, "staff">) {
       <View style={styles.identity}>
         <Avatar name={staff.name} size={56} />
         <View style={commonStyles.fill}>
-          <Text role="heading" variant="price">
+          <Text role="heading" variant="header">
             {staff.name}
           </Text>
           <View style={[commonStyles.row, styles.role]}>
@@ -104,12 +104,16 @@ function RewardCalculation({ row }: { row: StaffReward }) {
         rewardLabel={t("team.reward")}
         summary={row}
       />
-      {rate !== null && reward !== null && (
-        <Text variant="control" weight="bold" color="navy">
-          {`${formatProduct(completedCount, rate.perInspection)} + ${formatProduct(remarkCount, rate.perRemark)} = ${formatNumber(reward)}`}
-        </Text>
+      {rate === null || reward === null ? (
+        <RateNote rate={null} />
+      ) : (
+        <View style={[commonStyles.card, styles.calculation]}>
+          <Text variant="control" weight="bold" color="navy">
+            {`${formatProduct(completedCount, rate.perInspection)} + ${formatProduct(remarkCount, rate.perRemark)} = ${formatNumber(reward)}`}
+          </Text>
+          <RateNote rate={rate} />
+        </View>
       )}
-      <RateNote rate={rate} />
     </>
   );
 }
@@ -117,13 +121,18 @@ function RewardCalculation({ row }: { row: StaffReward }) {
 const styles = StyleSheet.create({
   overview: {
     gap: spacing.xl,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
   columns: { gap: spacing.lg },
   sideBySide: { flexDirection: "row", gap: spacing.md },
   column: { gap: spacing.md },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  calculation: {
+    gap: spacing.xs,
+    borderWidth: 0,
+    backgroundColor: colors.tint,
+  },
   role: { flexWrap: "wrap" },
   actions: { paddingVertical: spacing.xs + 2 },
 });

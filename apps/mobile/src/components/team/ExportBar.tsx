@@ -57,7 +57,7 @@ export function ExportBar({ month, rewards }: ExportBarProps) {
 
     if (getExportedRewards(latestRows ?? storedRows).length === 0) {
       playHaptic("warning");
-      showToast({ message: t("team.export.empty") });
+      showToast({ message: t("team.export.empty"), isAboveBothBars: true });
     } else if (latestRows === null) {
       setStaleExport({ month, rows: storedRows, fetchedAt });
       setWarning("open");

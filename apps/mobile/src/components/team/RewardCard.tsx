@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { NO_VALUE } from "../../i18n/formatters";
 import { colors, radii, spacing } from "../../theme";
-import { Text } from "../ui";
+import { commonStyles, Text } from "../ui";
 
 interface RewardCardProps {
   header: ReactNode;
@@ -17,6 +18,7 @@ interface RewardCardProps {
 export function RewardCard({ header, rewardLabel, summary }: RewardCardProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const { isCompact } = useWindowLayout();
 
   function formatReward(): string {
     if (summary === undefined) return NO_VALUE;
@@ -29,7 +31,7 @@ export function RewardCard({ header, rewardLabel, summary }: RewardCardProps) {
     <View style={styles.card}>
       <View style={styles.header}>{header}</View>
       <View style={styles.figures}>
-        <View accessible style={styles.reward}>
+        <View accessible>
           <Text variant="metadata" color="textInverseSecondary">
             {rewardLabel}
           </Text>
@@ -41,7 +43,7 @@ export function RewardCard({ header, rewardLabel, summary }: RewardCardProps) {
             {formatReward()}
           </Text>
         </View>
-        <View style={styles.counts}>
+        <View style={isCompact ? styles.stackedCounts : styles.counts}>
           <Count label={t("team.completed")} value={summary?.completedCount} />
           <Count label={t("team.remarks")} value={summary?.remarkCount} />
         </View>
@@ -52,12 +54,18 @@ export function RewardCard({ header, rewardLabel, summary }: RewardCardProps) {
 
 function Count({ label, value }: { label: string; value: number | undefined }) {
   const { formatNumber } = useFormatters();
+  const { isCompact } = useWindowLayout();
   return (
-    <View accessible style={styles.count}>
+    <View accessible style={isCompact ? commonStyles.spacedRow : styles.count}>
       <Text variant="metadata" color="textInverseSecondary">
         {label}
       </Text>
-      <Text variant="price" color="textInverse" style={styles.countValue}>
+      <Text
+        variant={isCompact ? "control" : "price"}
+        weight="bold"
+        color="textInverse"
+        style={!isCompact && styles.countValue}
+      >
         {value === undefined ? NO_VALUE : formatNumber(value)}
       </Text>
     </View>
@@ -75,14 +83,15 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "space-between",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  reward: { flexGrow: 1 },
   // Smaller figures keep the height and the baseline of the reward.
   missingRate: { paddingTop: 8, paddingBottom: 2 },
   countValue: { paddingTop: 7 },
   counts: { flexDirection: "row", gap: spacing.lg },
+  stackedCounts: { justifyContent: "space-evenly" },
   count: { alignItems: "flex-end" },
 });

@@ -23,18 +23,20 @@ export const RewardRow = memo(function RewardRow({
   const { t } = useTranslation();
   const { formatNumber, formatPrice } = useFormatters();
   const navigation = useNavigation();
+  const { isCompact } = useWindowLayout();
   const columns = useColumnStyles();
 
-  const details = joinDetails(
+  const details = [
     t(`common.role.${staff.role}`),
     t("inspection.remarkCount", { count: remarkCount }),
-  );
+  ];
+  // Voice control needs the visible text in the label unbroken, so the bare count comes last.
   const label = joinDetails(
     staff.name,
+    ...details,
     !staff.active && t("team.deactivated"),
-    details,
-    t("team.inspectionCount", { count: completedCount }),
-    reward === null ? t("team.rateNotSet") : formatPrice(reward),
+    reward !== null && formatPrice(reward),
+    t("team.completedCountLabel", { completedCount }),
   );
 
   return (
@@ -48,7 +50,7 @@ export const RewardRow = memo(function RewardRow({
       <View style={commonStyles.fill}>
         <Text weight="semibold">{staff.name}</Text>
         <Text variant="metadata" color="textSecondary">
-          {details}
+          {isCompact ? details.join("\n") : joinDetails(...details)}
         </Text>
         {!staff.active && (
           <Text variant="caption" weight="medium" color="warning">
@@ -56,29 +58,31 @@ export const RewardRow = memo(function RewardRow({
           </Text>
         )}
       </View>
-      <Text
-        variant="control"
-        weight="semibold"
-        align="center"
-        style={columns.completed}
-      >
-        {formatNumber(completedCount)}
-      </Text>
-      <View style={[styles.reward, columns.reward]}>
+      <View style={[commonStyles.row, styles.figures]}>
+        <View style={[styles.reward, columns.reward]}>
+          <Text
+            variant="control"
+            weight="bold"
+            color={reward ? "navy" : "textSecondary"}
+            align="right"
+          >
+            {reward === null ? NO_VALUE : formatPrice(reward)}
+          </Text>
+          {reward !== null && maxReward > 0 && (
+            <ProgressBar
+              trackColor="tintStrong"
+              segments={[{ fraction: reward / maxReward, color: "accent" }]}
+            />
+          )}
+        </View>
         <Text
           variant="control"
-          weight="bold"
-          color={reward ? "navy" : "textSecondary"}
-          align="right"
+          weight="semibold"
+          align="center"
+          style={columns.completed}
         >
-          {reward === null ? NO_VALUE : formatPrice(reward)}
+          {formatNumber(completedCount)}
         </Text>
-        {reward !== null && maxReward > 0 && (
-          <ProgressBar
-            trackColor="tintStrong"
-            segments={[{ fraction: reward / maxReward, color: "accent" }]}
-          />
-        )}
       </View>
     </Touchable>
   );
@@ -119,8 +123,8 @@ function useColumnStyles() {
 }
 
 const regularColumns = StyleSheet.create({
-  completed: { width: 80 },
-  reward: { minWidth: 92 },
+  completed: { width: 68 },
+  reward: { minWidth: 88 },
 });
 const compactColumns = StyleSheet.create({
   completed: { width: 64 },
@@ -130,5 +134,6 @@ const compactColumns = StyleSheet.create({
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs + 2 },
   row: { minHeight: 56, paddingVertical: spacing.sm },
+  figures: { flexDirection: "row-reverse" },
   reward: { gap: spacing.xs },
 });

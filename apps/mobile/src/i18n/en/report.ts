@@ -25,6 +25,7 @@ export const report = {
     notCompleted: "Not completed",
     notChosen: "Not chosen yet",
   },
+  severityTotals: { minor: "Minor", major: "Major", critical: "Critical" },
   checklist: {
     title: "Checklist summary",
     section: "Section",

@@ -13,8 +13,7 @@ export const team = {
   noWork: "No inspections were completed in this month.",
   monthOffline: "This month is not saved on the phone. Connect to load it.",
   deactivated: "Deactivated",
-  inspectionCount_one: "{{count}} inspection",
-  inspectionCount_other: "{{count}} inspections",
+  completedCountLabel: "{{completedCount}} completed",
   contact: {
     title: "Management contacts",
     empty: "No contacts yet. The back office adds them.",

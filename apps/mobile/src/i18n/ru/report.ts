@@ -31,6 +31,11 @@ export const report: RussianTranslation<typeof english> = {
     notCompleted: "Не завершён",
     notChosen: "Ещё не выбран",
   },
+  severityTotals: {
+    minor: "Мелкие",
+    major: "Серьёзные",
+    critical: "Критичные",
+  },
   checklist: {
     title: "Итоги по чек-листу",
     section: "Раздел",

@@ -9,18 +9,14 @@ export const team: RussianTranslation<typeof english> = {
   remarks: "Замечания",
   reward: "Начислено",
   nameAndRole: "Имя и роль",
-  rate: "Ставка: <amount>{{perInspection}}</amount> за осмотр + <amount>{{perRemark}}</amount> за замечание",
+  rate: "Ставка: <amount>{{perInspection}}</amount> за\u00a0осмотр +\u00a0<amount>{{perRemark}}</amount>\u00a0за\u00a0замечание",
   rateNotSet: "Ставка не задана",
   rateNotSetHelp:
     "Попросите администратора задать ставку на этот месяц. После этого появятся начисления.",
   noWork: "В этом месяце нет завершённых осмотров.",
-  monthOffline:
-    "Этот месяц не сохранён на телефоне. Подключитесь, чтобы загрузить.",
+  monthOffline: "Для загрузки этого месяца нужна сеть.",
   deactivated: "Доступ отключён",
-  inspectionCount_one: "{{count}} осмотр",
-  inspectionCount_few: "{{count}} осмотра",
-  inspectionCount_many: "{{count}} осмотров",
-  inspectionCount_other: "{{count}} осмотра",
+  completedCountLabel: "{{completedCount}} завершено",
   contact: {
     title: "Контакты руководства",
     empty: "Контактов пока нет. Их добавляет администратор.",
@@ -45,7 +41,7 @@ export const team: RussianTranslation<typeof english> = {
   },
   inspections: {
     title: "Осмотры команды",
-    linkHelp: "Открыть, изменить, завершить",
+    linkHelp: "Правка и завершение",
     allEmployees: "Все сотрудники",
     status: { open: "Открытые", completed: "Завершённые" },
     emptyTitle: {
