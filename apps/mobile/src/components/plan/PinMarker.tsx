@@ -6,6 +6,8 @@ import { PIN_SIZE } from "./pinGeometry";
 import { SeverityShape } from "./SeverityShape";
 
 const HALO_WIDTH = 12;
+/** For labels of one, two and three characters. */
+const LABEL_VARIANTS = ["body", "metadata", "tab"] as const;
 
 interface PinMarkerProps {
   label: string;
@@ -36,7 +38,7 @@ export function PinMarker({
       <SeverityShape severity={severity} size={PIN_SIZE} hasOutline />
       <View style={[StyleSheet.absoluteFill, commonStyles.centered]}>
         <Text
-          variant={label.length > 2 ? "tab" : "metadata"}
+          variant={LABEL_VARIANTS[label.length - 1]}
           weight="bold"
           color={numeral}
           allowFontScaling={false}

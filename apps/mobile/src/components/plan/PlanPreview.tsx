@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../theme";
+import { colors, spacing } from "../../theme";
 import { commonStyles, Picture } from "../ui";
 import { useAspectRatio } from "../viewer/useAspectRatio";
 import type { Pin } from "./pinGeometry";
@@ -24,11 +24,7 @@ export function PlanPreview({ planUri, pin }: PlanPreviewProps) {
         contentFit="contain"
         allowDownscaling={false}
         onLoad={onLoad}
-        style={
-          isMagnified
-            ? getMagnifiedStyle(pin, aspectRatio)
-            : StyleSheet.absoluteFill
-        }
+        style={isMagnified ? getMagnifiedStyle(pin, aspectRatio) : styles.whole}
       />
       {isMagnified && (
         <PinMarker label={String(pin.number)} severity={pin.severity} />
@@ -49,5 +45,6 @@ function getMagnifiedStyle(pin: Pin, aspectRatio: number) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden", backgroundColor: colors.surface },
+  whole: { position: "absolute", inset: spacing.sm },
   magnified: { position: "absolute", left: "50%", top: "50%" },
 });

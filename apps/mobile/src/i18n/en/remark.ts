@@ -20,11 +20,9 @@ export const remark = {
   },
   readOnly: {
     otherAuthor: "Only its author can change this remark.",
-    completed: "The inspection is completed, so this remark is read-only.",
-    completion_waiting:
-      "The inspection is being completed, so this remark is read-only.",
-    not_assigned:
-      "This unit is assigned to another inspector, so this remark is read-only.",
+    completed: "Read-only: the inspection is completed.",
+    completion_waiting: "Read-only: the inspection is being completed.",
+    not_assigned: "Read-only: the unit is assigned to another inspector.",
   },
   discard: {
     title: "Discard changes?",

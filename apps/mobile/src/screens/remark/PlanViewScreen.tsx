@@ -180,7 +180,12 @@ export function PlanViewScreen({
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
+  body: {
+    flex: 1,
+    paddingTop: spacing.sm,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
   panel: {
     flex: 1,
     overflow: "hidden",

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { joinDetails } from "../../../i18n/formatters";
 import { useInspectionValue, usePlanUri } from "../../../store/workspace";
 import { colors, sizes, spacing } from "../../../theme";
 import type { Pin } from "../../plan/pinGeometry";
@@ -46,7 +47,12 @@ export function PinField({
   return (
     <FormField label={title} hint={onRemove && t("remark.optional")}>
       <Touchable
-        aria-label={`${title}: ${status}. ${action}`}
+        aria-label={joinDetails(
+          title,
+          pin && String(pin.number),
+          status,
+          action,
+        )}
         style={[commonStyles.card, styles.card]}
         onPress={onOpenPlan}
       >

@@ -1,18 +1,30 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { spacing } from "../../../theme";
 
-export function PhotoGrid({ children }: { children: ReactNode }) {
-  return <View style={styles.grid}>{children}</View>;
+const ColumnCountContext = createContext(1);
+
+interface PhotoGridProps {
+  hasLargeCells: boolean;
+  children: ReactNode;
+}
+
+export function PhotoGrid({ hasLargeCells, children }: PhotoGridProps) {
+  const smallCellCount = useWindowLayout().isCompact ? 3 : 4;
+  return (
+    <ColumnCountContext value={hasLargeCells ? 2 : smallCellCount}>
+      <View style={styles.grid}>{children}</View>
+    </ColumnCountContext>
+  );
 }
 
 export function PhotoCell({ children }: { children: ReactNode }) {
-  const columnCount = useWindowLayout().isCompact ? 3 : 4;
+  const columnCount = use(ColumnCountContext);
+  // Rounded down, because three times 33.33…% may exceed the row and wrap.
+  const widthPercent = Math.floor(1000 / columnCount) / 10;
   return (
-    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-      {children}
-    </View>
+    <View style={[styles.cell, { width: `${widthPercent}%` }]}>{children}</View>
   );
 }
 

@@ -27,7 +27,7 @@ export function RemarkPhotoGrid({
   const { t } = useTranslation();
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   return (
-    <PhotoGrid>
+    <PhotoGrid hasLargeCells={onRemove === undefined}>
       {photoIds.map((photoId, index) => (
         <StoredPhotoTile
           key={photoId}
