@@ -3,14 +3,16 @@ export type XmlElement = { [name: string]: XmlElement[] | string | undefined };
 
 /** Returns the descendants at a path such as "location/metro/name". */
 export function findElements(element: XmlElement, path: string): XmlElement[] {
-  return path.split("/").reduce(
-    (parents, name) =>
-      parents.flatMap((parent) => {
-        const children = parent[name];
-        return Array.isArray(children) ? children : [];
-      }),
-    [element],
-  );
+  let elements = [element];
+  for (const name of path.split("/")) {
+    const children: XmlElement[] = [];
+    for (const parent of elements) {
+      const value = parent[name];
+      if (Array.isArray(value)) for (const child of value) children.push(child);
+    }
+    elements = children;
+  }
+  return elements;
 }
 
 export function getText(element: XmlElement): string {

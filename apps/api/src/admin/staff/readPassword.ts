@@ -13,14 +13,23 @@ export async function readPassword({ input }: Terminal): Promise<string> {
     return password;
   }
 
-  const password = await promptForPassword(
-    { message: "New password:" },
-    { input },
-  );
-  const confirmation = await promptForPassword(
-    { message: "Repeat it:" },
-    { input },
-  );
-  if (password !== confirmation) throw new CommandError("The passwords differ");
+  const password = await promptForLine(input, "New password:");
+  if (password !== (await promptForLine(input, "Repeat it:"))) {
+    throw new CommandError("The passwords differ");
+  }
   return password;
+}
+
+async function promptForLine(
+  input: Terminal["input"],
+  message: string,
+): Promise<string> {
+  try {
+    return await promptForPassword({ message }, { input });
+  } catch (error) {
+    if (error instanceof Error && error.name === "ExitPromptError") {
+      throw new CommandError("Cancelled: the password is unchanged");
+    }
+    throw error;
+  }
 }

@@ -79,6 +79,8 @@ function createParser(options: X2jOptions): XMLParser {
     ignoreAttributes: false,
     ignorePiTags: true,
     isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
+    // Passes no path string to callbacks; building one per element is slow.
+    jPath: false,
     parseTagValue: false,
     removeNSPrefix: true,
     trimValues: false,
