@@ -3,6 +3,11 @@ import { colors, radii } from "../../theme";
 import { commonStyles } from "./commonStyles";
 import { Text } from "./Text";
 
+export function getInitials(name: string): string {
+  const words = name.trim().toUpperCase().split(/\s+/, 2);
+  return words.map(([letter]) => letter).join("");
+}
+
 interface AvatarProps {
   name: string;
   size?: number;
@@ -10,11 +15,6 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, size = 40, isFilled = false }: AvatarProps) {
-  const initials = name
-    .trim()
-    .split(/\s+/, 2)
-    .map(([letter]) => letter)
-    .join("");
   const backgroundColor = isFilled ? colors.navy : colors.tintStrong;
   return (
     <View
@@ -35,7 +35,7 @@ export function Avatar({ name, size = 40, isFilled = false }: AvatarProps) {
         color={isFilled ? "textInverse" : "navy"}
         allowFontScaling={false}
       >
-        {initials.toUpperCase()}
+        {getInitials(name)}
       </Text>
     </View>
   );
