@@ -92,7 +92,11 @@ test("inspection that is not on the phone", async ({
   );
   dropResponsesAfterList(page, api);
   await app.signIn("newcomer");
-  await expect(inspector.getText(t("inspection.card.download"))).toBeVisible();
+  await expect(
+    page.getByRole("button", {
+      name: new RegExp(`^${t("inspection.card.download")}`),
+    }),
+  ).toBeVisible();
   await captureScreen("inspector-home-not-ready-offline");
 
   await inspector.getCard(UNIT_NUMBERS.notStarted).click();

@@ -60,9 +60,11 @@ export class InspectionDriver {
   }
 
   openAccountSheet(loginKey: TestLoginKey): Promise<void> {
-    return this.getButton(
-      this.t("account.open", { name: TEST_LOGINS[loginKey].name }),
-    ).click();
+    const name = this.t("account.open", {
+      name: TEST_LOGINS[loginKey].name,
+      initials: "",
+    });
+    return this.page.getByRole("button", { name }).click();
   }
 
   /** Waits until the inspection is on the phone, then opens it. */

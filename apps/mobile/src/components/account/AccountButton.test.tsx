@@ -9,7 +9,7 @@ import {
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
 
-const ACCOUNT_BUTTON = "Account: Anna Sokolova";
+const ACCOUNT_BUTTON = "Account: Anna Sokolova, AS";
 
 async function requestSignOutWithUnsyncedWork() {
   const { http } = await renderStaffApp();

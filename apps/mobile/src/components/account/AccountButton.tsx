@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCurrentStaff } from "../../store/workspace";
 import { sizes } from "../../theme";
-import { Avatar, commonStyles, Touchable } from "../ui";
+import { Avatar, commonStyles, getInitials, Touchable } from "../ui";
 import { AccountSheet } from "./AccountSheet";
 
 /** The staff member's avatar, which opens the account sheet. A guest sees nothing. */
@@ -16,7 +16,10 @@ export function AccountButton() {
   return (
     <>
       <Touchable
-        aria-label={t("account.open", { name: staff.name })}
+        aria-label={t("account.open", {
+          name: staff.name,
+          initials: getInitials(staff.name),
+        })}
         onPress={() => setIsSheetOpen(true)}
         style={[commonStyles.centered, styles.button]}
       >

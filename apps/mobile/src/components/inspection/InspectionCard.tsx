@@ -6,17 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
-import { type AssignedInspection, useWorkspace } from "../../store/workspace";
+import type { AssignedInspection } from "../../store/workspace";
 import { radii, sizes, spacing } from "../../theme";
-import {
-  commonStyles,
-  Picture,
-  Pill,
-  Text,
-  TextButton,
-  Touchable,
-} from "../ui";
-import { InspectionCardFooter } from "./InspectionCardFooter";
+import { commonStyles, Picture, Pill, Text, Touchable } from "../ui";
+import { DownloadButton } from "./DownloadButton";
+import { InspectionCardFooter, listFooterTexts } from "./InspectionCardFooter";
 import { StatusLabel } from "./StatusLabel";
 
 const STATUS_TONES = {
@@ -40,40 +34,29 @@ export const InspectionCard = memo(function InspectionCard({
 }: InspectionCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
+
   const getMediaUrl = useMediaUrl();
   const { isCompact } = useWindowLayout();
-  const { formatUnitTitle, formatUnitLocation, formatDate } = useFormatters();
+  const formatters = useFormatters();
 
-  const {
-    id,
-    unit,
-    offlineState,
-    completedAt,
-    itemCount,
-    checkedItemCount,
-    remarkCount,
-  } = inspection;
-  const title = formatUnitTitle(unit);
-  const location = formatUnitLocation(unit);
+  const { id, unit, offlineState } = inspection;
+  const title = formatters.formatUnitTitle(unit);
+  const location = formatters.formatUnitLocation(unit);
   const status = inspection.isCompletionWaiting ? "waiting" : inspection.status;
-  const accessibleDetails = [
+  const statusLabel = t(`inspection.status.${status}`);
+  const visibleTexts = [
     title,
+    statusLabel,
     unit.complexName,
     location,
-    t(`inspection.status.${status}`),
     isInspectorShown && inspection.inspectorName,
-    completedAt
-      ? formatDate(completedAt)
-      : `${t("inspection.checkedFraction", { checkedCount: checkedItemCount, itemCount })} ${t("inspection.checked")}`,
-    t("inspection.remarkCount", { count: remarkCount }),
-    offlineState === "ready" && t("inspection.card.ready"),
+    ...listFooterTexts(inspection, t, formatters),
   ];
 
   return (
     <View style={styles.frame}>
       <Touchable
-        aria-label={accessibleDetails.filter(Boolean).join(", ")}
+        aria-label={visibleTexts.filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("Inspection", { inspectionId: id })}
         style={[commonStyles.card, styles.card]}
       >
@@ -93,10 +76,7 @@ export const InspectionCard = memo(function InspectionCard({
               >
                 {title}
               </Text>
-              <Pill
-                label={t(`inspection.status.${status}`)}
-                tone={STATUS_TONES[status]}
-              />
+              <Pill label={statusLabel} tone={STATUS_TONES[status]} />
             </View>
             <Text weight="medium">{unit.complexName}</Text>
             {location !== "" && (
@@ -113,19 +93,12 @@ export const InspectionCard = memo(function InspectionCard({
             )}
           </View>
         </View>
-        <InspectionCardFooter
-          inspection={inspection}
-          offlineState={offlineState}
-        />
+        <InspectionCardFooter inspection={inspection} />
       </Touchable>
       {offlineState === "missing" && (
-        <TextButton
-          label={t("inspection.card.download")}
-          accessibilityLabel={t("inspection.card.downloadLabel", {
-            unit: title,
-          })}
-          icon="download-outline"
-          onPress={() => workspace.loadInspection(id)}
+        <DownloadButton
+          inspectionId={id}
+          unitTitle={title}
           style={styles.downloadButton}
         />
       )}

@@ -1,28 +1,68 @@
+import type { InspectionSummary } from "@novosel/domain";
+import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
+import type { Formatters } from "../../i18n/formatters";
 import type { AssignedInspection } from "../../store/workspace";
 import { spacing } from "../../theme";
 import { commonStyles, ProgressBar, Text } from "../ui";
-import { CheckedCount } from "./CheckedCount";
+import { CheckedCount, formatCheckedCount } from "./CheckedCount";
 import { StatusLabel } from "./StatusLabel";
-import type { InspectionSummary } from "@novosel/domain";
 
 /** Room for the card's Download button, which lies over the footer. */
 const DOWNLOAD_BUTTON_WIDTH = 124;
 
-interface InspectionCardFooterProps {
-  inspection: InspectionSummary;
-  offlineState?: AssignedInspection["offlineState"];
+const OFFLINE_STATE_APPEARANCES = {
+  ready: { icon: "checkmark-circle", color: "success" },
+  downloading: { icon: "sync-outline", color: "textSecondary" },
+} as const;
+
+type FooterInspection = InspectionSummary &
+  Partial<Pick<AssignedInspection, "offlineState">>;
+
+/** The footer's texts in their visible order, for the card's accessible name. */
+export function listFooterTexts(
+  inspection: FooterInspection,
+  t: TFunction,
+  { formatDate }: Formatters,
+): string[] {
+  const {
+    checkedItemCount: checkedCount,
+    itemCount,
+    remarkCount,
+    completedAt,
+    offlineState,
+  } = inspection;
+  if (completedAt !== null)
+    return [
+      formatDate(completedAt),
+      t("inspection.remarkCount", { count: remarkCount }),
+    ];
+
+  const progress = formatCheckedCount(
+    { checkedCount, itemCount, remarkCount },
+    t,
+  );
+  return offlineState && offlineState !== "missing"
+    ? [progress, t(`inspection.card.${offlineState}`)]
+    : [progress];
 }
 
 export function InspectionCardFooter({
   inspection,
-  offlineState,
-}: InspectionCardFooterProps) {
+}: {
+  inspection: FooterInspection;
+}) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { checkedItemCount, itemCount, remarkCount, completedAt } = inspection;
+  const {
+    checkedItemCount,
+    itemCount,
+    remarkCount,
+    completedAt,
+    offlineState,
+  } = inspection;
 
   if (completedAt !== null) {
     return (
@@ -55,20 +95,11 @@ export function InspectionCardFooter({
           checkedCount={checkedItemCount}
           itemCount={itemCount}
           remarkCount={remarkCount}
-          isEmphasized
         />
-        {offlineState === "ready" && (
+        {offlineState && offlineState !== "missing" && (
           <StatusLabel
-            label={t("inspection.card.ready")}
-            icon="checkmark-circle"
-            color="success"
-          />
-        )}
-        {offlineState === "downloading" && (
-          <StatusLabel
-            label={t("inspection.card.downloading")}
-            icon="sync-outline"
-            color="textSecondary"
+            label={t(`inspection.card.${offlineState}`)}
+            {...OFFLINE_STATE_APPEARANCES[offlineState]}
           />
         )}
       </View>

@@ -10,17 +10,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { spacing } from "../../theme";
-import {
-  EmptyMessage,
-  LoadFailure,
-  OfflineBanner,
-  Skeleton,
-  SkeletonBlock,
-} from "../ui";
+import { EmptyMessage, LoadFailure, OfflineBanner } from "../ui";
 import { InspectionCard, type ListedInspection } from "./InspectionCard";
+import { InspectionListSkeleton } from "./InspectionListSkeleton";
 
 const PLACEHOLDER_HEIGHT = 420;
-const CARD_HEIGHT = 132;
 
 export interface InspectionListProps {
   /** Null until the first load succeeds. */
@@ -84,11 +78,7 @@ export function InspectionList({
             onRetry={onRefresh}
           />
         ) : (
-          <Skeleton>
-            <SkeletonBlock height={CARD_HEIGHT} />
-            <SkeletonBlock height={CARD_HEIGHT} />
-            <SkeletonBlock height={CARD_HEIGHT} />
-          </Skeleton>
+          <InspectionListSkeleton />
         )}
       </View>
     );

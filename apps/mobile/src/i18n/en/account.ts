@@ -1,5 +1,5 @@
 export const account = {
-  open: "Account: {{name}}",
+  open: "Account: {{name}}, {{initials}}",
   title: "Account",
   role: { inspector: "Inspector", head: "Head of inspection" },
   signOut: "Sign out",

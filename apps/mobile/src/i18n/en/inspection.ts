@@ -15,6 +15,7 @@ export const inspection = {
     downloading: "Downloading",
     download: "Download",
     downloadLabel: "Download {{unit}}",
+    downloadFailed: "Could not download. Check the connection and try again.",
   },
   nextPageFailed: "Could not load more inspections.",
   home: {
@@ -75,7 +76,7 @@ export const inspection = {
     },
     blocked: "Cannot complete yet: {{causes}}",
     nextCause: "Next",
-    completed: "Completed {{date}} · Responsible: {{name}}",
+    completed: "Completed {{date}}\nResponsible: {{name}}",
     completionWaiting:
       "Completion is waiting to sync. The inspection can no longer be edited.",
     completionRejected: "The inspection was not completed. {{reason}}",
@@ -95,9 +96,12 @@ export const inspection = {
   },
   completion: {
     title: "Complete inspection",
-    itemsOk: "Items OK",
-    defects: "Defects",
-    remarks: "Remarks",
+    itemsOk_one: "Item OK",
+    itemsOk_other: "Items OK",
+    defects_one: "Defect",
+    defects_other: "Defects",
+    remarks_one: "Remark",
+    remarks_other: "Remarks",
     severityCount: {
       critical_one: "{{count}} critical",
       critical_other: "{{count}} critical",

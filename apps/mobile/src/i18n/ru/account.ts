@@ -2,7 +2,7 @@ import type { account as english } from "../en/account";
 import type { RussianTranslation } from "../russianTranslation";
 
 export const account: RussianTranslation<typeof english> = {
-  open: "Аккаунт: {{name}}",
+  open: "Аккаунт: {{name}}, {{initials}}",
   title: "Аккаунт",
   role: { inspector: "Инспектор", head: "Руководитель инспекции" },
   signOut: "Выйти",

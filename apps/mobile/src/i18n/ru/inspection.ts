@@ -20,6 +20,7 @@ export const inspection: RussianTranslation<typeof english> = {
     downloading: "Загружается",
     download: "Скачать",
     downloadLabel: "Скачать: {{unit}}",
+    downloadFailed: "Не удалось скачать. Проверьте соединение и повторите.",
   },
   nextPageFailed: "Не удалось загрузить остальные осмотры.",
   home: {
@@ -92,7 +93,7 @@ export const inspection: RussianTranslation<typeof english> = {
     },
     blocked: "Нельзя завершить: {{causes}}",
     nextCause: "Далее",
-    completed: "Завершён {{date}} · Ответственный: {{name}}",
+    completed: "Завершён {{date}}\nОтветственный: {{name}}",
     completionWaiting:
       "Завершение ждёт отправки. Осмотр больше нельзя изменить.",
     completionRejected: "Осмотр не завершён. {{reason}}",
@@ -116,9 +117,18 @@ export const inspection: RussianTranslation<typeof english> = {
   },
   completion: {
     title: "Завершение осмотра",
-    itemsOk: "В норме",
-    defects: "Дефекты",
-    remarks: "Замечания",
+    itemsOk_one: "В норме",
+    itemsOk_few: "В норме",
+    itemsOk_many: "В норме",
+    itemsOk_other: "В норме",
+    defects_one: "Дефект",
+    defects_few: "Дефекта",
+    defects_many: "Дефектов",
+    defects_other: "Дефекта",
+    remarks_one: "Замечание",
+    remarks_few: "Замечания",
+    remarks_many: "Замечаний",
+    remarks_other: "Замечания",
     severityCount: {
       critical_one: "{{count}} критичное",
       critical_few: "{{count}} критичных",

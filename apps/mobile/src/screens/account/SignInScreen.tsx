@@ -96,7 +96,7 @@ function ExpiryNotice({ unsyncedCount }: { unsyncedCount: number }) {
       isInset
       tone="warning"
       icon="time-outline"
-      message={sentences.join(" ")}
+      message={sentences.join("\n")}
     />
   );
 }

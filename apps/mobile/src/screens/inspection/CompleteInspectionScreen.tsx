@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BottomInset } from "../../components/inspection/BottomInset";
 import { CompletionForm } from "../../components/inspection/completion/CompletionForm";
 import { CompletionResult } from "../../components/inspection/completion/CompletionResult";
 import { InspectionUnavailable } from "../../components/inspection/InspectionPlaceholder";
-import { commonStyles, Screen, ScreenHeader } from "../../components/ui";
+import { Screen, ScreenHeader } from "../../components/ui";
 import { useFormatters } from "../../hooks/useFormatters";
 import { joinDetails } from "../../i18n/formatters";
 import type { RootScreenProps } from "../../navigation/rootStack";
@@ -14,7 +13,7 @@ export function CompleteInspectionScreen({
   route,
 }: RootScreenProps<"CompleteInspection">) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+
   const { formatUnitTitle } = useFormatters();
   const view = useInspectionView(route.params.inspectionId);
   const unit = view?.inspection.unit;
@@ -24,9 +23,9 @@ export function CompleteInspectionScreen({
       return <InspectionUnavailable />;
     if (view.isEditable) return <CompletionForm view={view} />;
     return (
-      <View style={[commonStyles.fill, { paddingBottom: insets.bottom }]}>
+      <BottomInset>
         <CompletionResult view={view} />
-      </View>
+      </BottomInset>
     );
   }
 

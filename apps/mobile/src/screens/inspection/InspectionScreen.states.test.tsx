@@ -111,7 +111,7 @@ it("shows a completed inspection read-only, with its responsible person", async 
   await openInspection();
 
   expect(
-    screen.getByText("Completed 11 Jan 2027 · Responsible: Mikhail Gromov"),
+    screen.getByText("Completed 11 Jan 2027 Responsible: Mikhail Gromov"),
   ).toBeOnTheScreen();
   expect(getItemRow("walls")).toHaveTextContent(/OK/);
   expect(screen.queryByRole("radio")).toBeNull();

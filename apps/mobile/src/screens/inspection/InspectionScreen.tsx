@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { BottomInset } from "../../components/inspection/BottomInset";
 import { Checklist } from "../../components/inspection/checklist/Checklist";
 import { ChecklistProgress } from "../../components/inspection/checklist/ChecklistProgress";
 import { InspectionNotice } from "../../components/inspection/checklist/InspectionNotice";
@@ -28,7 +29,9 @@ export function InspectionScreen({ route }: RootScreenProps<"Inspection">) {
     return (
       <Screen>
         <ScreenHeader title={t("inspection.checklist.title")} />
-        <InspectionPlaceholder load={load} onRetry={reload} />
+        <BottomInset>
+          <InspectionPlaceholder load={load} onRetry={reload} />
+        </BottomInset>
       </Screen>
     );
   }

@@ -23,6 +23,16 @@ async function openHistory() {
   );
 }
 
+async function renderHomeWithFailingDownload() {
+  const { api, device, staff } = createStaffTestBed();
+  api.interceptors.set("GET /inspections/inspection-1", () =>
+    buildErrorResponse(500, "internal_error"),
+  );
+  await renderSignedInApp(device, staff);
+  await screen.findByText("Download");
+  return { api };
+}
+
 function getHistoryPath(offset: number) {
   return `/me/inspections?status=completed&limit=30&offset=${offset}`;
 }
@@ -78,6 +88,19 @@ it("shows a unit's progress and that it is ready offline", async () => {
   );
 });
 
+it("lists units in progress before those not started", async () => {
+  await renderStaffApp({
+    inspections: [
+      buildInspectionDetail(identifyUnit(37)),
+      buildStartedInspection({ walls: "ok" }),
+    ],
+  });
+
+  const [firstTitle] = await screen.findAllByText(/^Apartment/);
+
+  expect(firstTitle).toHaveTextContent("Apartment 214");
+});
+
 it.each([
   {
     filter: "In progress 1",
@@ -107,17 +130,20 @@ it.each([
 );
 
 it("downloads an inspection that is not ready offline on request", async () => {
-  const { api, device, staff } = createStaffTestBed();
-  api.interceptors.set("GET /inspections/inspection-1", () =>
-    buildErrorResponse(500, "internal_error"),
-  );
-  await renderSignedInApp(device, staff);
-  await screen.findByText("Download");
+  const { api } = await renderHomeWithFailingDownload();
   api.interceptors.clear();
 
   await pressButton("Download Apartment 214");
 
   expect(await screen.findByText("Ready offline")).toBeOnTheScreen();
+});
+
+it("reports a requested download that fails", async () => {
+  await renderHomeWithFailingDownload();
+
+  await pressButton("Download Apartment 214");
+
+  expect(await screen.findByText(/^Could not download/)).toBeOnTheScreen();
 });
 
 it("says when nothing is assigned", async () => {

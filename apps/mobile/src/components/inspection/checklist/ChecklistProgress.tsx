@@ -15,11 +15,7 @@ export function ChecklistProgress({ inspectionId }: { inspectionId: string }) {
   return (
     <View style={styles.progress}>
       <View style={[commonStyles.spacedRow, styles.counts]}>
-        <CheckedCount
-          checkedCount={checkedCount}
-          itemCount={itemCount}
-          isEmphasized
-        />
+        <CheckedCount checkedCount={checkedCount} itemCount={itemCount} />
         <View style={commonStyles.row}>
           {okCount > 0 && (
             <Text variant="metadata" weight="semibold" color="success">

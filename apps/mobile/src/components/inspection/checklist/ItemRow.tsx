@@ -7,13 +7,13 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import type { ItemView } from "../../../offline/view/types";
 import { useItemView } from "../../../store/workspace";
-import { colors, spacing } from "../../../theme";
+import { colors, sizes, spacing } from "../../../theme";
 import { Banner, commonStyles, Icon, Text, Touchable } from "../../ui";
 import { StatusLabel } from "../StatusLabel";
 import { ItemRemarks } from "./ItemRemarks";
 import { ItemStateControl } from "./ItemStateControl";
 
-const ROW_HEIGHT = 68;
+const EDITABLE_ROW_HEIGHT = 68;
 const REMARK_TOGGLE_HIT_SLOP = { top: 14, bottom: 14 };
 
 interface ItemRowProps {
@@ -55,7 +55,13 @@ export const ItemRow = memo(function ItemRow({
       style={[commonStyles.gutter, isHighlighted && styles.highlighted]}
     >
       <View style={commonStyles.dividerBelow}>
-        <View style={[styles.main, !isStacked && commonStyles.row]}>
+        <View
+          style={[
+            styles.main,
+            isEditable && styles.editable,
+            !isStacked && commonStyles.row,
+          ]}
+        >
           <View style={[styles.texts, !isStacked && commonStyles.fill]}>
             <Text weight="medium">{item.text}</Text>
             {isHighlighted && (
@@ -132,10 +138,11 @@ function ItemFailure({ errorCode }: { errorCode: string | null }) {
 const styles = StyleSheet.create({
   highlighted: { backgroundColor: colors.warningTint },
   main: {
-    minHeight: ROW_HEIGHT - 1,
+    minHeight: sizes.inspectionTouchTarget,
     gap: spacing.sm,
     paddingVertical: spacing.sm + 1,
   },
+  editable: { minHeight: EDITABLE_ROW_HEIGHT },
   texts: { gap: 2 },
   remarkToggle: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   failure: { marginBottom: spacing.sm },

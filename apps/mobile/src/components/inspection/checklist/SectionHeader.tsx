@@ -6,7 +6,7 @@ import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { useInspectionValue } from "../../../store/workspace";
 import { colors, sizes, spacing } from "../../../theme";
 import { commonStyles, Icon, Text, TextButton, Touchable } from "../../ui";
-import { CheckedCount } from "../CheckedCount";
+import { formatCheckedCount } from "../CheckedCount";
 
 interface SectionHeaderProps {
   inspectionId: string;
@@ -31,17 +31,28 @@ export const SectionHeader = memo(function SectionHeader({
     inspectionId,
     (view) => view.sectionProgressById[section.id],
   );
+  const isRemarkMissing = useInspectionValue(
+    inspectionId,
+    ({ blockers, itemsById }) =>
+      blockers.defectItemIdsWithoutRemark.some(
+        (id) => itemsById[id]?.sectionId === section.id,
+      ),
+  );
   if (!progress) return null;
 
   const { checkedCount, itemCount, remarkCount } = progress;
   const isFullyChecked = checkedCount === itemCount;
   const canMarkRest = isEditable && !isFullyChecked && !isCollapsed;
+  const progressText = formatCheckedCount(
+    { checkedCount, itemCount, remarkCount: canMarkRest ? 0 : remarkCount },
+    t,
+  );
   const markRestLabel = t("inspection.checklist.markRest");
 
   return (
     <View style={styles.header}>
       <Touchable
-        aria-label={`${section.title}, ${t("inspection.checkedFraction", { checkedCount, itemCount })} ${t("inspection.checked")}`}
+        aria-label={`${section.title}, ${progressText}`}
         aria-expanded={!isCollapsed}
         onPress={() => onToggle(section.id)}
         style={[commonStyles.row, styles.toggle]}
@@ -50,13 +61,11 @@ export const SectionHeader = memo(function SectionHeader({
           <Text variant="control" weight="bold" color="navy">
             {section.title}
           </Text>
-          <CheckedCount
-            checkedCount={checkedCount}
-            itemCount={itemCount}
-            remarkCount={canMarkRest ? 0 : remarkCount}
-          />
+          <Text variant="metadata" color="textSecondary">
+            {progressText}
+          </Text>
         </View>
-        {isFullyChecked && (
+        {isFullyChecked && !isRemarkMissing && (
           <Icon name="checkmark-circle" size={22} color="successFill" />
         )}
         {!canMarkRest && (

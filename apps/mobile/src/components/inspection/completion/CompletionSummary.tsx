@@ -22,15 +22,15 @@ export function CompletionSummary({ view }: { view: InspectionView }) {
       <StatTiles
         tiles={[
           {
-            label: t("inspection.completion.itemsOk"),
+            label: t("inspection.completion.itemsOk", { count: okCount }),
             value: formatNumber(okCount),
           },
           {
-            label: t("inspection.completion.defects"),
+            label: t("inspection.completion.defects", { count: defectCount }),
             value: formatNumber(defectCount),
           },
           {
-            label: t("inspection.completion.remarks"),
+            label: t("inspection.completion.remarks", { count: remarkCount }),
             value: formatNumber(remarkCount),
           },
         ]}

@@ -25,7 +25,7 @@ export function AssignedInspectionList({
   const notStarted =
     inspections?.filter(({ status }) => status === "assigned") ?? [];
   const inspectionsByFilter = {
-    all: inspections,
+    all: inspections && [...inProgress, ...notStarted],
     in_progress: inProgress,
     assigned: notStarted,
   };
