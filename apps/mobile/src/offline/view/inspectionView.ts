@@ -47,6 +47,7 @@ export function buildInspectionView(
 
   return {
     inspection: buildHeader(record),
+    fetchedAt: record.fetchedAt,
     template,
     isEditable,
     readOnlyReason,

@@ -79,6 +79,8 @@ export interface InspectionView {
     "itemResults" | "remarks" | "nextRemarkNumber" | "revision" | "updatedAt"
   >;
   template: ChecklistTemplate;
+  /** When the phone last received the snapshot. */
+  fetchedAt: string;
   isEditable: boolean;
   readOnlyReason: ReadOnlyReason | null;
   itemsById: Record<string, ItemView>;
