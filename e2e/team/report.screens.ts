@@ -9,6 +9,7 @@ import {
   SEVERITIES,
 } from "@novosel/domain";
 import { eq } from "drizzle-orm";
+import assert from "node:assert";
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import type { TeamDriver } from "./teamDriver.ts";
@@ -21,7 +22,7 @@ const LONG_TEXT =
     .slice(0, MAX_REMARK_LENGTH);
 
 test.skip(
-  ({ viewport }) => viewport!.width > 600,
+  ({ viewport }) => (viewport?.width ?? 0) > 600,
   "The report does not depend on the screen size",
 );
 
@@ -58,7 +59,8 @@ async function fillWithRemarks(database: Database, { mediaStorage }: FakeApi) {
     REMARK_COUNT - (await database.$count(remarks, isInInspection));
 
   for (let index = 0; index < addedCount; index++) {
-    const sample = samples[index % samples.length]!;
+    const sample = samples[index % samples.length];
+    assert(sample?.remoteKey, "Expected a demo remark with a received photo");
     const remark = await insertRemark(database, inspection, {
       itemId: sample.itemId,
       text: index === 0 ? LONG_TEXT : sample.text,
@@ -67,12 +69,13 @@ async function fillWithRemarks(database: Database, { mediaStorage }: FakeApi) {
       planY: Math.floor(index / 7) / 7,
     });
     const photo = await mediaStorage.read(
-      buildRemarkPhotoKey(sample.remoteKey!),
+      buildRemarkPhotoKey(sample.remoteKey),
     );
+    assert(photo, `Expected a file for remoteKey "${sample.remoteKey}"`);
     const photoCount = index === 0 ? MAX_PHOTOS_PER_REMARK : index % 4;
     for (let photoIndex = 0; photoIndex < photoCount; photoIndex++) {
       const remoteKey = randomUUID();
-      await mediaStorage.write(buildRemarkPhotoKey(remoteKey), photo!);
+      await mediaStorage.write(buildRemarkPhotoKey(remoteKey), photo);
       await insertRemarkPhoto(database, remark, { remoteKey });
     }
   }

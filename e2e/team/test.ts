@@ -4,5 +4,5 @@ import { TeamDriver } from "./teamDriver.ts";
 export { expect } from "../support/test.ts";
 
 export const test = remarkTest.extend<{ team: TeamDriver }>({
-  team: ({ page, t }, use) => use(new TeamDriver(page, t)),
+  team: ({ page, app, t }, use) => use(new TeamDriver(page, app, t)),
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { getTeamContactsResource } from "../../api/team";
 import { AccountButton } from "../../components/account/AccountButton";
 import { ActionRow } from "../../components/team/ActionRow";
+import { DashboardLayout } from "../../components/team/DashboardLayout";
 import { DashboardSkeleton } from "../../components/team/DashboardSkeleton";
 import { ExportBar } from "../../components/team/ExportBar";
 import { ManagementContacts } from "../../components/team/ManagementContacts";
@@ -13,54 +14,40 @@ import { RewardTable } from "../../components/team/RewardTable";
 import { useTeamRewards } from "../../components/team/useTeamRewards";
 import {
   commonStyles,
+  LoadFailure,
   OfflineBanner,
-  ResourceView,
   Screen,
-  ScrollArea,
   TabHeader,
 } from "../../components/ui";
 import { useResource } from "../../hooks/useResource";
-import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { useWorkspace } from "../../store/workspace";
 import { spacing } from "../../theme";
 
-const SIDE_PANEL_WIDTH = 300;
-const MIN_WIDTH_WITH_SIDE_PANEL = 700;
-
 export function TeamDashboardScreen() {
   const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader hasLogo title={t("common.tabs.team")}>
+        <AccountButton />
+      </TabHeader>
+      <DashboardContent />
+    </Screen>
+  );
+}
+
+function DashboardContent() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasSidePanel =
-    useWindowLayout().contentWidth >= MIN_WIDTH_WITH_SIDE_PANEL;
   // Null follows the current month, also when a new one begins.
   const [pastMonth, setPastMonth] = useState<string | null>(null);
   const { rewards, month, currentMonth } = useTeamRewards(pastMonth);
   const contacts = useResource(getTeamContactsResource(useWorkspace().staffId));
+  const { failure, fetchedAt, isRefreshing } = rewards;
 
   const refresh = () => Promise.all([rewards.refresh(), contacts.refresh()]);
 
-  const header = (
-    <TabHeader hasLogo title={t("common.tabs.team")}>
-      <AccountButton />
-    </TabHeader>
-  );
-
-  if (month === undefined || currentMonth === undefined) {
-    return (
-      <Screen>
-        {header}
-        <ResourceView
-          state={{ ...rewards, refresh }}
-          skeleton={<DashboardSkeleton />}
-        >
-          {() => null}
-        </ResourceView>
-      </Screen>
-    );
-  }
-
-  const links = (
-    <View style={[styles.links, !hasSidePanel && styles.linksBelowTable]}>
+  const secondaryContent = (
+    <>
       <View style={[commonStyles.card, styles.inspectionsCard]}>
         <ActionRow
           icon="clipboard-outline"
@@ -70,53 +57,56 @@ export function TeamDashboardScreen() {
         />
       </View>
       <ManagementContacts contacts={contacts} />
-    </View>
+    </>
+  );
+
+  if (month === undefined || currentMonth === undefined) {
+    return failure ? (
+      <LoadFailure
+        isOffline={failure.kind === "offline"}
+        isRetrying={isRefreshing}
+        onRetry={refresh}
+      />
+    ) : (
+      <DashboardLayout
+        renderTable={() => <DashboardSkeleton />}
+        secondaryContent={secondaryContent}
+      />
+    );
+  }
+
+  const monthSwitcher = (
+    <MonthSwitcher
+      month={month}
+      latestMonth={currentMonth}
+      onChange={(next) => setPastMonth(next === currentMonth ? null : next)}
+    />
   );
 
   return (
-    <Screen>
-      {header}
-      {rewards.failure && rewards.fetchedAt && (
+    <>
+      {failure && fetchedAt && (
         <View style={styles.banner}>
-          <OfflineBanner fetchedAt={rewards.fetchedAt} onRetry={refresh} />
+          <OfflineBanner fetchedAt={fetchedAt} onRetry={refresh} />
         </View>
       )}
-      <View style={styles.columns}>
-        <RewardTable
-          rewards={rewards}
-          monthSwitcher={
-            <MonthSwitcher
-              month={month}
-              latestMonth={currentMonth}
-              onChange={(next) =>
-                setPastMonth(next === currentMonth ? null : next)
-              }
-            />
-          }
-          footer={hasSidePanel ? null : links}
-          onRefresh={refresh}
-        />
-        {hasSidePanel && (
-          <View style={styles.sidePanel}>
-            <ScrollArea>{links}</ScrollArea>
-          </View>
+      <DashboardLayout
+        renderTable={(footer) => (
+          <RewardTable
+            rewards={rewards}
+            monthSwitcher={monthSwitcher}
+            footer={footer}
+            onRefresh={refresh}
+          />
         )}
-      </View>
+        secondaryContent={secondaryContent}
+      />
       <ExportBar month={month} rewards={rewards} />
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.sm },
-  columns: { flex: 1, flexDirection: "row" },
-  sidePanel: {
-    width: SIDE_PANEL_WIDTH,
-    marginTop: spacing.xs,
-    marginLeft: spacing.sm,
-    marginRight: spacing.gutter,
-  },
-  links: { gap: spacing.lg },
-  linksBelowTable: { paddingTop: spacing.lg },
   inspectionsCard: { paddingVertical: spacing.xs },
 });
