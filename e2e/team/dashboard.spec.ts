@@ -66,13 +66,17 @@ test("lists the inspections behind an employee's reward", async ({
 });
 
 test("shows the last figures with a banner after an offline launch", async ({
+  catalog,
   page,
   app,
   team,
 }) => {
   await app.signIn("head");
+  await catalog.waitUntilCached("/team/rewards");
+  await catalog.waitUntilCached("/team/contacts");
 
-  await team.relaunchOffline();
+  await app.setAirplaneMode(true);
+  await app.launch();
 
   await expect(page.getByText("Offline, data as of")).toBeVisible();
   await expect(team.getButton("Daria Belova")).toContainText("4,200 ₽");

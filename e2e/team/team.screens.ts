@@ -50,6 +50,7 @@ test("dashboard with a long name and no contacts", async ({
 });
 
 test("dashboard without a connection", async ({
+  catalog,
   page,
   app,
   api,
@@ -58,7 +59,10 @@ test("dashboard without a connection", async ({
   captureScreen,
 }) => {
   await app.signIn("head");
-  await team.relaunchOffline();
+  await catalog.waitUntilCached("/team/rewards");
+  await catalog.waitUntilCached("/team/contacts");
+  await app.setAirplaneMode(true);
+  await app.launch();
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen("team-dashboard-offline");
 

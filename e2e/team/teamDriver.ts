@@ -1,14 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { readFile } from "node:fs/promises";
-import { CatalogDriver } from "../catalog/catalogDriver.ts";
-import type { AppDriver } from "../support/appDriver.ts";
 
 /** A head's actions, starting from the dashboard. */
 export class TeamDriver {
   constructor(
     private readonly page: Page,
-    private readonly app: AppDriver,
     private readonly t: TFunction,
   ) {}
 
@@ -24,15 +21,6 @@ export class TeamDriver {
     await this.getButton(this.t("team.previousMonth")).click({
       clickCount: monthCount,
     });
-  }
-
-  /** Waits until the dashboard's data is stored, then relaunches in airplane mode. */
-  async relaunchOffline(): Promise<void> {
-    const catalog = new CatalogDriver(this.page, this.app, this.t);
-    await catalog.waitUntilCached("/team/rewards");
-    await catalog.waitUntilCached("/team/contacts");
-    await this.app.setAirplaneMode(true);
-    await this.app.launch();
   }
 
   async openTeamInspections(): Promise<void> {
