@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { colors, type ColorToken } from "../../theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -10,6 +11,10 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = "navy" }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = "navy",
+}: IconProps) {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});
