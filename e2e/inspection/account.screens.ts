@@ -6,7 +6,7 @@ const MAX_FAILED_SIGN_IN_COUNT = 10;
 test("sign-in", async ({ app, api, request, inspector, t, captureScreen }) => {
   const submitButton = inspector.getButton(t("account.signIn.submit"));
   await app.launch();
-  await inspector.getText(t("account.signIn.title")).click();
+  await inspector.getText(t("catalog.staffSignIn")).click();
   await expect(submitButton).toBeVisible();
   await captureScreen("sign-in");
 

@@ -15,6 +15,7 @@ import { InspectionCard, type ListedInspection } from "./InspectionCard";
 import { InspectionListSkeleton } from "./InspectionListSkeleton";
 
 const PLACEHOLDER_HEIGHT = 420;
+const COMPACT_PLACEHOLDER_HEIGHT = 340;
 
 export interface InspectionListProps {
   /** Null until the first load succeeds. */
@@ -49,7 +50,7 @@ export function InspectionList({
   onEndReached,
 }: InspectionListProps) {
   const insets = useSafeAreaInsets();
-  const { columnCount } = useWindowLayout();
+  const { columnCount, isCompact } = useWindowLayout();
   const { refreshing, onRefresh } = usePullToRefresh(refresh);
 
   const renderCard = useCallback(
@@ -70,7 +71,11 @@ export function InspectionList({
   function renderPlaceholder() {
     if (inspections !== null) return <EmptyMessage {...emptyMessage} />;
     return (
-      <View style={styles.placeholder}>
+      <View
+        style={{
+          height: isCompact ? COMPACT_PLACEHOLDER_HEIGHT : PLACEHOLDER_HEIGHT,
+        }}
+      >
         {failure ? (
           <LoadFailure
             isOffline={failure.isOffline}
@@ -127,5 +132,4 @@ const styles = StyleSheet.create({
   firstColumn: { paddingLeft: spacing.gutter },
   lastColumn: { paddingRight: spacing.gutter },
   banner: { paddingTop: spacing.md },
-  placeholder: { height: PLACEHOLDER_HEIGHT },
 });

@@ -41,8 +41,8 @@ export const syncQueue = {
   moreItems_other: "and {{count}} more items",
   responsible: "Responsible: {{name}}",
   uploadedSize: "{{sent}} of {{total}} MB",
-  nextAttemptInSeconds: "next try in {{seconds}} s",
-  nextAttemptInMinutes: "next try in {{minutes}} min",
+  nextAttemptInSeconds: "next try in {{seconds}}\u00a0s",
+  nextAttemptInMinutes: "next try in {{minutes}}\u00a0min",
   unreadableReason:
     "This version of the app cannot read some saved work. It is kept on this phone; update the app to recover it.",
   discard: "Discard",

@@ -2,12 +2,12 @@ import type { syncQueue as english } from "../en/syncQueue";
 import type { RussianTranslation } from "../russianTranslation";
 
 export const syncQueue: RussianTranslation<typeof english> = {
-  title: "Очередь отправки",
+  title: "Очередь",
   open_one: "Очередь отправки: {{count}} изменение",
   open_few: "Очередь отправки: {{count}} изменения",
   open_many: "Очередь отправки: {{count}} изменений",
   open_other: "Очередь отправки: {{count}} изменения",
-  lastSyncedToday: "Обновлено сегодня в {{time}}",
+  lastSyncedToday: "Обновлено в {{time}}",
   lastSynced: "Обновлено {{dateTime}}",
   online: "В сети",
   offline: "Нет сети",
@@ -45,7 +45,7 @@ export const syncQueue: RussianTranslation<typeof english> = {
     numberedRemark: "Замечание {{remarkNumber}}",
     completion: "Завершение осмотра",
     photo: "Фото",
-    remarkPhoto: "Фото к замечанию {{remarkNumber}}",
+    remarkPhoto: "Фото к замечанию\u00a0{{remarkNumber}}",
     unreadableRecord: "Нечитаемые данные осмотра",
   },
   moreItems_one: "и ещё {{count}} пункт",
@@ -54,8 +54,8 @@ export const syncQueue: RussianTranslation<typeof english> = {
   moreItems_other: "и ещё {{count}} пункта",
   responsible: "Ответственный: {{name}}",
   uploadedSize: "{{sent}} из {{total}} МБ",
-  nextAttemptInSeconds: "повтор через {{seconds}} с",
-  nextAttemptInMinutes: "повтор через {{minutes}} мин",
+  nextAttemptInSeconds: "повтор через {{seconds}}\u00a0с",
+  nextAttemptInMinutes: "повтор через {{minutes}}\u00a0мин",
   unreadableReason:
     "Эта версия приложения не может прочитать часть сохранённой работы. Она осталась на телефоне: обновите приложение.",
   discard: "Удалить",
@@ -65,6 +65,6 @@ export const syncQueue: RussianTranslation<typeof english> = {
     "«{{entry}}» будет удалено с телефона и не попадёт на сервер. Отменить это нельзя.",
   emptyTitle: "Всё отправлено",
   emptyMessage: "Все отметки, замечания и фото дошли до сервера.",
-  caption: "Изменения хранятся на телефоне до отправки",
+  caption: "Всё хранится на телефоне до отправки",
   syncNow: "Отправить сейчас",
 };

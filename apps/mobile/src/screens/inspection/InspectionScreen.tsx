@@ -47,7 +47,11 @@ export function InspectionScreen({ route }: RootScreenProps<"Inspection">) {
         )}
       </ScreenHeader>
       <ChecklistProgress inspectionId={inspectionId} />
-      <InspectionNotice inspectionId={inspectionId} />
+      <InspectionNotice
+        inspectionId={inspectionId}
+        hasRefreshFailed={load === "offline" || load === "error"}
+        onRetry={reload}
+      />
       <Checklist
         key={inspectionId}
         inspectionId={inspectionId}

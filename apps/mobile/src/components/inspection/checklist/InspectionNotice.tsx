@@ -2,11 +2,21 @@ import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { NO_VALUE } from "../../../i18n/formatters";
 import { useCurrentStaff, useInspectionValue } from "../../../store/workspace";
-import { Banner } from "../../ui";
+import { Banner, OfflineBanner } from "../../ui";
 import { CompletionRejection } from "../CompletionRejection";
 
+interface InspectionNoticeProps {
+  inspectionId: string;
+  hasRefreshFailed: boolean;
+  onRetry: () => void;
+}
+
 /** Says whose inspection this is, and why it is read-only or was reopened. */
-export function InspectionNotice({ inspectionId }: { inspectionId: string }) {
+export function InspectionNotice({
+  inspectionId,
+  hasRefreshFailed,
+  onRetry,
+}: InspectionNoticeProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const staff = useCurrentStaff();
@@ -18,13 +28,22 @@ export function InspectionNotice({ inspectionId }: { inspectionId: string }) {
     inspectionId,
     (view) => view.readOnlyReason,
   );
+  const fetchedAt = useInspectionValue(
+    inspectionId,
+    (view) => hasRefreshFailed && view.fetchedAt,
+  );
   if (!inspection) return null;
 
   const { inspectorId, inspectorName, completedAt, responsibleName } =
     inspection;
+  const isOwn = inspectorId === staff?.id;
   return (
     <>
-      {inspectorId !== staff?.id && (
+      {/* The phone's copy of the user's own inspection is the latest, also offline. */}
+      {!isOwn && fetchedAt && (
+        <OfflineBanner fetchedAt={fetchedAt} onRetry={onRetry} />
+      )}
+      {!isOwn && (
         <Banner
           tone="neutral"
           icon="person-outline"

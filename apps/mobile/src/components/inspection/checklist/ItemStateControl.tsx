@@ -5,6 +5,8 @@ import type { ItemView } from "../../../offline/view/types";
 import { colors, radii, sizes, spacing, tones } from "../../../theme";
 import { commonStyles, Icon, Pill, Text, Touchable } from "../../ui";
 
+const ICON_SIZE = 16;
+
 const STATE_APPEARANCES = {
   unchecked: { tone: "neutral", icon: "remove" },
   ok: { tone: "success", icon: "checkmark" },
@@ -54,13 +56,16 @@ export function ItemStateControl({
             style={[
               styles.button,
               isStretched ? commonStyles.fill : styles[state],
+              !isSelected && styles.withoutIcon,
               isSelected && {
                 borderColor: colors[foreground],
                 backgroundColor: colors[background],
               },
             ]}
           >
-            {isSelected && <Icon name={icon} size={16} color={foreground} />}
+            {isSelected && (
+              <Icon name={icon} size={ICON_SIZE} color={foreground} />
+            )}
             <Text
               weight="semibold"
               color={isSelected ? foreground : "textSecondary"}
@@ -92,6 +97,8 @@ const styles = StyleSheet.create({
     borderColor: colors.inputOutline,
     backgroundColor: colors.surface,
   },
+  // Keeps the width, so that a tap does not rewrap the text beside the buttons.
+  withoutIcon: { paddingHorizontal: spacing.sm + (ICON_SIZE + spacing.xs) / 2 },
   ok: { minWidth: 64 },
   defect: { minWidth: 88 },
   pendingMark: {

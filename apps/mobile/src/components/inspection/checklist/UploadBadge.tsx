@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.inspectionTouchTarget,
     minWidth: sizes.inspectionTouchTarget,
     justifyContent: "center",
+    paddingRight: spacing.xs,
   },
   pill: {
     justifyContent: "center",
