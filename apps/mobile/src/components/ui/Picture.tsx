@@ -67,7 +67,8 @@ export function Picture({
       <Image
         source={{ uri: shownUri }}
         recyclingKey={shownUri}
-        cachePolicy="memory-disk"
+        // A local file is private to its user and must not be copied into the shared disk cache.
+        cachePolicy={shownUri.startsWith("http") ? "memory-disk" : "memory"}
         contentFit={contentFit}
         accessible={label !== ""}
         accessibilityLabel={label}
