@@ -29,11 +29,7 @@ export function createTestDevice(httpAdapter: AxiosAdapter) {
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
-/** Starts the whole app and waits for its first screen. */
-export async function renderApp(
-  device: TestDevice,
-  { languageCode = "en" } = {},
-) {
+export function setUpPhone(languageCode = "en") {
   const locales = [
     { languageCode, decimalSeparator: languageCode === "ru" ? "," : "." },
   ];
@@ -44,7 +40,14 @@ export async function renderApp(
     .mocked(getLocales)
     .mockReturnValue(locales as ReturnType<typeof getLocales>);
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+}
 
+/** Starts the whole app and waits for its first screen. */
+export async function renderApp(
+  device: TestDevice,
+  { languageCode = "en" } = {},
+) {
+  setUpPhone(languageCode);
   render(<App apiBaseUrl={TEST_API_BASE_URL} device={device} />);
   await screen.findAllByRole(/button|tab/);
 }
