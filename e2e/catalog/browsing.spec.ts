@@ -14,7 +14,7 @@ async function readRows(list: Locator) {
       top < scrollView.scrollHeight;
       top += scrollView.clientHeight / 2
     ) {
-      scrollView.scrollTo({ top });
+      scrollView.scrollTop = top;
       await new Promise((resolve) =>
         requestAnimationFrame(() => requestAnimationFrame(resolve)),
       );
@@ -152,7 +152,7 @@ test("filters and scroll position survive going back from a unit", async ({
   await catalog.openComplex();
   await catalog.getButton(/^2 rooms/).click();
   await expect(catalog.unitRows.first()).toBeVisible();
-  await catalog.unitList.evaluate((list) => list.scrollTo({ top: 1700 }));
+  await catalog.scrollUnitList(1700);
   await expect(row).toBeInViewport();
   const rowBox = await row.boundingBox();
   await row.click();
@@ -170,7 +170,7 @@ test("a new sort order starts at the top of the list", async ({
 }) => {
   const mostExpensiveUnit = (await findApartments(database)).at(-1)!;
   await catalog.openUnitList();
-  await catalog.unitList.evaluate((list) => list.scrollTo({ top: 3000 }));
+  await catalog.scrollUnitList(3000);
 
   await catalog.selectSort("Price: highest first");
 

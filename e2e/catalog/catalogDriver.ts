@@ -116,6 +116,17 @@ class CatalogDriver {
     await expect(this.page.getByRole("dialog")).toBeHidden();
   }
 
+  async scrollUnitList(offset: number): Promise<void> {
+    await expect
+      .poll(() =>
+        this.unitList.evaluate((list, top) => {
+          list.scrollTop = top;
+          return list.scrollTop;
+        }, offset),
+      )
+      .toBe(offset);
+  }
+
   async showFloorGrid(): Promise<void> {
     await this.page
       .getByRole("radio", { name: this.t("catalog.list.views.floorGrid") })

@@ -1,4 +1,3 @@
-import { isPastQuarter } from "@novosel/domain";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -8,7 +7,8 @@ import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { joinDetails } from "../../i18n/formatters";
 import type { UnitSnapshot } from "../../store/catalog/shortlist";
 import { sizes, spacing } from "../../theme";
-import { commonStyles, Pill, Text, Touchable } from "../ui";
+import { commonStyles, Text, Touchable } from "../ui";
+import { CompletionPill } from "./CompletionPill";
 import { CompareCheckbox } from "./shortlist/CompareCheckbox";
 import { PriceChange } from "./shortlist/PriceChange";
 import { SaveButton } from "./shortlist/SaveButton";
@@ -61,12 +61,7 @@ export const UnitRow = memo(function UnitRow({
 
   const footer = (
     <View style={styles.footer}>
-      {completion ? (
-        <Pill
-          icon={isPastQuarter(quarter) ? undefined : "key-outline"}
-          label={completion}
-        />
-      ) : null}
+      {quarter !== null && <CompletionPill quarter={quarter} />}
     </View>
   );
 

@@ -9,7 +9,7 @@ import { joinDetails } from "../../../i18n/formatters";
 import { colors, radii, spacing } from "../../../theme";
 import { commonStyles, Picture, Pill, Text, Touchable } from "../../ui";
 import { FromPrice } from "../FromPrice";
-import { gridStyles } from "../gridLayout";
+import { gridStyles } from "../gridStyles";
 
 export const COVER_ASPECT_RATIO = 358 / 204;
 

@@ -1,14 +1,14 @@
 import { type Complex, searchComplexes } from "@novosel/domain";
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { spacing } from "../../../theme";
 import { EmptyMessage, LanguagePicker } from "../../ui";
-import { gridStyles, NO_POSITION_ANCHORING } from "../gridLayout";
+import { CatalogList } from "../CatalogList";
+import { gridStyles } from "../gridStyles";
 import { ComplexCard } from "./ComplexCard";
 
 interface ComplexListProps {
@@ -20,7 +20,6 @@ interface ComplexListProps {
 export function ComplexList({ complexes, query, onRefresh }: ComplexListProps) {
   const { t } = useTranslation();
   const { columnCount } = useWindowLayout();
-  const pullToRefresh = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Complex>>(null);
   const matches = useMemo(
     () => searchComplexes(complexes, query),
@@ -46,20 +45,19 @@ export function ComplexList({ complexes, query, onRefresh }: ComplexListProps) {
     );
 
   return (
-    <FlashList
+    <CatalogList
       ref={listRef}
       data={matches}
       renderItem={renderComplex}
       keyExtractor={(complex) => complex.id}
       numColumns={columnCount}
-      maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={gridStyles.list}
       ListEmptyComponent={emptyMessage}
       ListFooterComponent={query === "" ? <LanguagePicker /> : null}
       ListFooterComponentStyle={[gridStyles.cell, styles.footer]}
-      {...pullToRefresh}
+      onRefresh={onRefresh}
     />
   );
 }

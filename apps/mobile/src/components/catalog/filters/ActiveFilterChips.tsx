@@ -3,6 +3,7 @@ import {
   type FilterName,
   type FilterRange,
   listActiveFilters,
+  type RoomGroup,
   type UnitFilters,
 } from "@novosel/domain";
 import { useTranslation } from "react-i18next";
@@ -63,10 +64,18 @@ function useFilterDescriber(filters: UnitFilters) {
     return t(`catalog.filters.chips.${name}.range`, bounds);
   }
 
+  /** "Studio, 2, 3 rooms": only the last group names its unit. */
+  function describeRoomGroups(roomGroups: readonly RoomGroup[]): string {
+    return [
+      ...roomGroups.slice(0, -1).map(format.formatShortRoomGroup),
+      ...roomGroups.slice(-1).map(format.formatRoomGroup),
+    ].join(", ");
+  }
+
   return function describeFilter(name: FilterName): string {
     switch (name) {
       case "roomGroups":
-        return filters.roomGroups.map(format.formatRoomGroup).join(", ");
+        return describeRoomGroups(filters.roomGroups);
       case "price":
         return describeRange(name, filters.price, format.formatShortPrice);
       case "completion":

@@ -1,14 +1,15 @@
 import { buildFloorGrid, type FloorGridRow, type Unit } from "@novosel/domain";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { spacing } from "../../../theme";
-import { NO_POSITION_ANCHORING } from "../gridLayout";
+import { CatalogList } from "../CatalogList";
 import { HorizontalScrollArea } from "../HorizontalScrollArea";
 import { FloorRow } from "./FloorRow";
 import { useGridMetrics } from "./gridMetrics";
 import { UnitPreview } from "./UnitPreview";
+
+/** About two floors beyond each edge. */
+const DRAW_DISTANCE = 110;
 
 interface SectionGridProps {
   units: Unit[];
@@ -22,7 +23,6 @@ export function SectionGrid({
   onRefresh,
 }: SectionGridProps) {
   const { columnCount, cellWidth, gridWidth } = useGridMetrics(units);
-  const pullToRefresh = usePullToRefresh(onRefresh);
   const rows = useMemo(
     () => buildFloorGrid(units, columnCount),
     [units, columnCount],
@@ -33,11 +33,12 @@ export function SectionGrid({
   return (
     <>
       <HorizontalScrollArea contentWidth={gridWidth}>
-        <FlashList
+        <CatalogList
           testID="floor-grid"
           data={rows}
           keyExtractor={getRowKey}
           getItemType={getRowType}
+          drawDistance={DRAW_DISTANCE}
           renderItem={({ item: row }) => (
             <FloorRow
               row={row}
@@ -51,9 +52,8 @@ export function SectionGrid({
               onSelect={setSelectedId}
             />
           )}
-          maintainVisibleContentPosition={NO_POSITION_ANCHORING}
           contentContainerStyle={styles.grid}
-          {...pullToRefresh}
+          onRefresh={onRefresh}
         />
       </HorizontalScrollArea>
       {selectedUnit && <UnitPreview unit={selectedUnit} />}

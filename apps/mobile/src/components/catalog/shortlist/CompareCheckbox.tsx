@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { useCatalogFormatters } from "../../../hooks/catalog/useCatalogFormatters";
@@ -29,6 +30,21 @@ export function CompareCheckbox({
       onPress={toggleUnit}
       style={[commonStyles.row, styles.checkbox, style]}
     >
+      <CheckboxContent isListed={isListed} />
+    </Touchable>
+  );
+}
+
+/** Memoised, because it is the same for most units that a recycled row shows. */
+const CheckboxContent = memo(function CheckboxContent({
+  isListed,
+}: {
+  isListed: boolean;
+}) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {" "}
       <Text
         variant="metadata"
         weight={isListed ? "semibold" : "regular"}
@@ -37,9 +53,9 @@ export function CompareCheckbox({
         {t("catalog.compared.checkbox")}
       </Text>
       <SelectionMark shape="checkbox" isSelected={isListed} />
-    </Touchable>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   checkbox: { minHeight: sizes.touchTarget },

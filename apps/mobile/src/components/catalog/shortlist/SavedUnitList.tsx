@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import type { ComplexById } from "../../../hooks/catalog/useComplexById";
 import { useUndoableRemoval } from "../../../hooks/catalog/useUndoableRemoval";
-import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import type { ShortlistEntry } from "../../../store/catalog/shortlist";
-import { gridStyles, NO_POSITION_ANCHORING } from "../gridLayout";
+import { CatalogList } from "../CatalogList";
+import { gridStyles } from "../gridStyles";
 import { UnitRow } from "../UnitRow";
 
 interface SavedUnitListProps {
@@ -20,12 +19,11 @@ export function SavedUnitList({
   onRefresh,
 }: SavedUnitListProps) {
   const { columnCount } = useWindowLayout();
-  const pullToRefresh = usePullToRefresh(onRefresh);
   const removeEntries = useUndoableRemoval("saved");
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
 
   return (
-    <FlashList
+    <CatalogList
       data={newestFirst}
       keyExtractor={({ unit }) => unit.id}
       renderItem={({ item: entry }) => (
@@ -38,9 +36,8 @@ export function SavedUnitList({
         />
       )}
       numColumns={columnCount}
-      maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       contentContainerStyle={gridStyles.list}
-      {...pullToRefresh}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -1,10 +1,13 @@
 import type { Unit } from "@novosel/domain";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useLayoutEffect, useRef } from "react";
-import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
-import { gridStyles, NO_POSITION_ANCHORING } from "../gridLayout";
+import { CatalogList } from "../CatalogList";
+import { gridStyles } from "../gridStyles";
 import { UnitRow } from "../UnitRow";
+
+/** About one row beyond each edge: a filter or a sort renders every mounted row again. */
+const DRAW_DISTANCE = 140;
 
 interface UnitRowListProps {
   units: Unit[];
@@ -21,7 +24,6 @@ export function UnitRowList({
   onRefresh,
 }: UnitRowListProps) {
   const { columnCount } = useWindowLayout();
-  const pullToRefresh = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Unit>>(null);
   const renderUnit = useCallback(
     ({ item }: { item: Unit }) => <UnitRow unit={item} fetchedAt={fetchedAt} />,
@@ -34,16 +36,16 @@ export function UnitRowList({
   );
 
   return (
-    <FlashList
+    <CatalogList
       ref={listRef}
       testID="unit-list"
       data={units}
       renderItem={renderUnit}
       keyExtractor={getUnitId}
       numColumns={columnCount}
-      maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={gridStyles.list}
-      {...pullToRefresh}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -6,6 +6,3 @@ export const gridStyles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter / 2 },
   cell: { paddingHorizontal: spacing.gutter / 2 },
 });
-
-/** FlashList would otherwise keep the first visible row in place when the order changes. */
-export const NO_POSITION_ANCHORING = { disabled: true };
