@@ -1,3 +1,4 @@
+import { InspectionDriver } from "../inspection/inspectionDriver.ts";
 import { expect, test } from "./test.ts";
 
 test.beforeEach(({ app }) => app.signIn("inspector"));
@@ -40,8 +41,9 @@ test("plan without pins", async ({ page, t, editor, plan, captureScreen }) => {
 });
 
 test("read-only plan", async ({ page, t, editor, plan, captureScreen }) => {
-  await page.getByRole("tab", { name: t("inspection.home.history") }).click();
-  await editor.openInspection("208");
+  const inspector = new InspectionDriver(page, t);
+  await inspector.openHistory();
+  await inspector.getCard("208").click();
   await plan.openFromChecklist();
   await captureScreen("plan-read-only");
 

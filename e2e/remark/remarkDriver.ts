@@ -2,6 +2,7 @@ import type { FakeApi } from "@novosel/dev-api/startFakeApi";
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import path from "node:path";
+import { InspectionDriver } from "../inspection/inspectionDriver.ts";
 
 const PHOTO_DIRECTORY = path.join(
   import.meta.dirname,
@@ -22,18 +23,20 @@ type PhotoState = "pending" | "uploading" | "done" | "failed" | "notStored";
 /** Drives the way from Inspector home to the remark editor, and the editor itself. */
 export class RemarkDriver {
   readonly description: Locator;
+  private readonly inspector: InspectionDriver;
 
   constructor(
     private readonly page: Page,
     private readonly t: TFunction,
   ) {
+    this.inspector = new InspectionDriver(page, t);
     this.description = page.getByRole("textbox", {
       name: t("remark.description"),
     });
   }
 
   getButton(name: string): Locator {
-    return this.page.getByRole("button", { name, exact: true });
+    return this.inspector.getButton(name);
   }
 
   getRemarkRow(number: number): Locator {
@@ -50,28 +53,12 @@ export class RemarkDriver {
     return this.page.getByRole("button", { name });
   }
 
-  async openInspection(unitNumber: string): Promise<void> {
-    await this.page
-      .getByRole("button", { name: new RegExp(`^[^\\d,·]+ ${unitNumber}\\b`) })
-      .first()
-      .click();
-    await expect(
-      this.page.getByRole("heading", { name: unitNumber }),
-    ).toBeVisible();
-  }
-
-  /** Scrolls the checklist until control is rendered: its rows are virtualised. */
-  async scrollTo(control: Locator): Promise<void> {
-    await expect(async () => {
-      if (await control.isVisible()) return;
-      await this.page.mouse.move(160, 320);
-      await this.page.mouse.wheel(0, 150);
-      throw new Error("The control is not rendered yet");
-    }).toPass({ intervals: [200], timeout: 20_000 });
+  openInspection(unitNumber: string): Promise<void> {
+    return this.inspector.openInspection(unitNumber);
   }
 
   async openRemark(number: number): Promise<void> {
-    await this.scrollTo(this.getRemarkRow(number));
+    await this.inspector.scrollTo(this.getRemarkRow(number));
     await this.getRemarkRow(number).click();
     await expect(
       this.page.getByRole("heading", {
@@ -80,19 +67,15 @@ export class RemarkDriver {
     ).toBeVisible();
   }
 
-  async markDefect(itemText: string): Promise<void> {
-    await this.page
-      .getByRole("radio", {
-        name: `${this.t("inspection.checklist.state.defect")}: ${itemText}`,
-      })
-      .click();
+  markDefect(itemText: string): Promise<void> {
+    return this.inspector.markItem("defect", itemText);
   }
 
   async startRemark(itemText: string): Promise<void> {
     const button = this.getButton(
       `${this.t("inspection.checklist.addRemark")}: ${itemText}`,
     );
-    await this.scrollTo(button);
+    await this.inspector.scrollTo(button);
     await button.click();
     await expect(this.description).toBeVisible();
   }

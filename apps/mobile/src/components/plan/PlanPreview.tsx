@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
+import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { colors, spacing } from "../../theme";
 import { commonStyles, Picture } from "../ui";
 import { useAspectRatio } from "../viewer/useAspectRatio";
 import type { Pin } from "./pinGeometry";
 import { PinMarker } from "./PinMarker";
 
-/** The length of the plan's longer side around a pin, which shows about one room. */
-const MAGNIFIED_PLAN_SIZE = 440;
+/** The length of the plan's longer side around a pin, which shows a room or two. */
+const MAGNIFIED_PLAN_SIZES = { phone: 440, tablet: 800 };
 
 interface PlanPreviewProps {
   planUri: string | null;
@@ -16,6 +17,8 @@ interface PlanPreviewProps {
 /** The whole plan, or the part of it around a pin. Decorative. */
 export function PlanPreview({ planUri, pin }: PlanPreviewProps) {
   const { aspectRatio, onLoad } = useAspectRatio();
+  const planSize =
+    MAGNIFIED_PLAN_SIZES[useWindowLayout().isTablet ? "tablet" : "phone"];
   const isMagnified = pin !== null && aspectRatio !== null;
   return (
     <View aria-hidden style={[commonStyles.centered, styles.frame]}>
@@ -24,7 +27,11 @@ export function PlanPreview({ planUri, pin }: PlanPreviewProps) {
         contentFit="contain"
         allowDownscaling={false}
         onLoad={onLoad}
-        style={isMagnified ? getMagnifiedStyle(pin, aspectRatio) : styles.whole}
+        style={
+          isMagnified
+            ? getMagnifiedStyle(pin, aspectRatio, planSize)
+            : styles.whole
+        }
       />
       {isMagnified && (
         <PinMarker label={String(pin.number)} severity={pin.severity} />
@@ -34,8 +41,8 @@ export function PlanPreview({ planUri, pin }: PlanPreviewProps) {
 }
 
 /** Positions the plan so that the pin is at the centre of the frame. */
-function getMagnifiedStyle(pin: Pin, aspectRatio: number) {
-  const width = MAGNIFIED_PLAN_SIZE * Math.min(1, aspectRatio);
+function getMagnifiedStyle(pin: Pin, aspectRatio: number, planSize: number) {
+  const width = planSize * Math.min(1, aspectRatio);
   const height = width / aspectRatio;
   return [
     styles.magnified,

@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { joinDetails } from "../../i18n/formatters";
 import { useRemarkView } from "../../store/workspace";
 import { spacing } from "../../theme";
-import { commonStyles, Icon, Text, Touchable } from "../ui";
+import { StatusLabel } from "../inspection/StatusLabel";
+import { Icon, Text, Touchable } from "../ui";
 import { getRemarkStatus } from "./remarkStatus";
 import { RemarkThumbnail } from "./RemarkThumbnail";
 import { SeverityPill } from "./SeverityPill";
@@ -51,19 +52,7 @@ export const RemarkRow = memo(function RemarkRow({
             {details}
           </Text>
         </View>
-        {status && (
-          <View style={styles.status}>
-            <Icon name={status.icon} size={14} color={status.tone} />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={status.tone}
-              style={commonStyles.fill}
-            >
-              {status.label}
-            </Text>
-          </View>
-        )}
+        {status && <StatusLabel {...status} />}
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>
@@ -84,5 +73,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.sm,
   },
-  status: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

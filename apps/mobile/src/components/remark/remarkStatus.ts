@@ -5,11 +5,11 @@ import type { IconName } from "../ui";
 export interface RemarkStatus {
   label: string;
   icon: IconName;
-  tone: "warning" | "error";
+  color: "warning" | "error";
 }
 
-const FAILED = { icon: "alert-circle", tone: "error" } as const;
-const PENDING = { icon: "time", tone: "warning" } as const;
+const FAILED = { icon: "alert-circle", color: "error" } as const;
+const PENDING = { icon: "time", color: "warning" } as const;
 
 /** Returns the most urgent part of a remark that the server lacks, or null when it has everything. */
 export function getRemarkStatus(

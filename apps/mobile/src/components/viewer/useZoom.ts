@@ -23,6 +23,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_DELAY_MS = 250;
 // A gloved finger slides further and rests longer than a bare one.
 const MAX_TAP_DISTANCE = 16;
+const MAX_TAP_DURATION_MS = 1000;
 const MAX_DOUBLE_TAP_DISTANCE = 40;
 const TRANSITION = { duration: 200 };
 
@@ -163,6 +164,7 @@ export function useZoom(
   const singleTap = Gesture.Tap()
     .withTestId("zoom-tap")
     .enabled(onTap !== undefined)
+    .maxDuration(MAX_TAP_DURATION_MS)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
       scheduleOnRN(

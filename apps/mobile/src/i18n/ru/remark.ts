@@ -71,7 +71,7 @@ export const remark: RussianTranslation<typeof english> = {
     unavailable: "Этого фото ещё нет на телефоне",
     state: {
       preparing: "Обработка",
-      notStored: "Не записано",
+      notStored: "Сбой",
       pending: "В очереди",
       uploading: "Отправка",
       done: "Готово",
@@ -102,7 +102,7 @@ export const remark: RussianTranslation<typeof english> = {
     pinCount_few: "{{count}} метки",
     pinCount_many: "{{count}} меток",
     pinCount_other: "{{count}} метки",
-    noPins: "Меток пока нет",
+    noPins: "Нет меток",
     fit: "Показать весь план",
     pinList: "Список меток",
     showPlan: "Вернуться к плану",

@@ -13,7 +13,15 @@ import {
   pinchSurface,
   tapSurface,
 } from "../../testing/remark/zoomActions";
-import { buildRemark } from "../../testing/workspace/builders";
+import {
+  createStaffTestBed,
+  openInspection,
+  renderSignedInApp,
+} from "../../testing/inspection/renderSignedInApp";
+import {
+  buildInspectionUnit,
+  buildRemark,
+} from "../../testing/workspace/builders";
 
 // Inside its 16-point padding, the plan covers x 116 to 316 and y 16 to 416.
 const VIEWPORT = { width: 432, height: 432 };
@@ -152,4 +160,22 @@ describe("browsing", () => {
     expect(queryPin("1")).toHaveStyle({ left: "50%", top: "50%" });
     expect(queryPin("+")).toBeNull();
   });
+});
+
+it("downloads a missing plan on Retry", async () => {
+  const { api, device, staff } = createStaffTestBed();
+  api.interceptors.set(`GET ${buildInspectionUnit().planUrl}`, () => ({
+    status: 500,
+  }));
+  await renderSignedInApp(device, staff);
+  await openInspection();
+  await pressButton("Plan");
+  await findButton("Retry");
+  api.interceptors.clear();
+
+  await pressButton("Retry");
+
+  expect(
+    await screen.findByRole("img", { name: "Floor plan" }),
+  ).toBeOnTheScreen();
 });

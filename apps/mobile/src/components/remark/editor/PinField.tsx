@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { joinDetails } from "../../../i18n/formatters";
 import { useInspectionValue, usePlanUri } from "../../../store/workspace";
 import { colors, sizes, spacing } from "../../../theme";
@@ -34,6 +35,7 @@ export function PinField({
     inspectionId,
     (view) => view.inspection.unit.planUrl !== null,
   );
+  const { isTablet } = useWindowLayout();
   const planUri = usePlanUri(inspectionId);
   if (!hasPlan) return null;
 
@@ -53,10 +55,10 @@ export function PinField({
           status,
           action,
         )}
-        style={[commonStyles.card, styles.card]}
+        style={[commonStyles.card, styles.card, isTablet && styles.tabletCard]}
         onPress={onOpenPlan}
       >
-        <View style={styles.preview}>
+        <View style={[styles.preview, isTablet && styles.tabletPreview]}>
           <PlanPreview planUri={planUri} pin={pin} />
         </View>
         <View style={[commonStyles.row, styles.details]}>
@@ -101,6 +103,8 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderRightColor: colors.outline,
   },
+  tabletCard: { minHeight: 280 },
+  tabletPreview: { width: "70%" },
   details: { flex: 1, padding: spacing.md, paddingRight: spacing.sm },
   texts: { flex: 1, gap: spacing.xs },
   action: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

@@ -16,7 +16,7 @@ import {
 } from "../../ui";
 import { RemarkPhotoGrid } from "../photos/RemarkPhotoGrid";
 import { SeverityPill } from "../SeverityPill";
-import { EditorColumns } from "./EditorColumns";
+import { FieldStack } from "./FieldStack";
 import { PinField } from "./PinField";
 
 interface RemarkDetailsProps {
@@ -46,49 +46,41 @@ export function RemarkDetails({ remark, onOpenPlan }: RemarkDetailsProps) {
           style={styles.banner}
         />
       )}
-      <EditorColumns
-        textFields={
-          <>
-            <View style={styles.author}>
-              <Avatar name={authorName} />
-              <View style={commonStyles.fill}>
-                <Text weight="semibold">{authorName}</Text>
-                <Text variant="metadata" color="textSecondary">
-                  {formatDateTime(remark.createdAt)}
-                </Text>
-              </View>
-              <SeverityPill severity={remark.severity} />
-            </View>
-            <FormField label={t("remark.description")}>
-              <Text variant="control" selectable>
-                {remark.text}
-              </Text>
-            </FormField>
-          </>
-        }
-        mediaFields={
-          <>
-            {photos.length > 0 && (
-              <FormField
-                label={t("remark.photos.title")}
-                hint={String(photos.length)}
-              >
-                <RemarkPhotoGrid
-                  inspectionId={inspectionId}
-                  photoIds={photos.map(({ id }) => id)}
-                />
-              </FormField>
-            )}
-            {pin && (
-              <PinField
-                inspectionId={inspectionId}
-                pin={pin}
-                onOpenPlan={onOpenPlan}
-              />
-            )}
-          </>
-        }
-      />
+      <FieldStack>
+        <View style={styles.author}>
+          <Avatar name={authorName} />
+          <View style={commonStyles.fill}>
+            <Text weight="semibold">{authorName}</Text>
+            <Text variant="metadata" color="textSecondary">
+              {formatDateTime(remark.createdAt)}
+            </Text>
+          </View>
+          <SeverityPill severity={remark.severity} />
+        </View>
+        <FormField label={t("remark.description")}>
+          <Text variant="control" selectable>
+            {remark.text}
+          </Text>
+        </FormField>
+        {photos.length > 0 && (
+          <FormField
+            label={t("remark.photos.title")}
+            hint={String(photos.length)}
+          >
+            <RemarkPhotoGrid
+              inspectionId={inspectionId}
+              photoIds={photos.map(({ id }) => id)}
+            />
+          </FormField>
+        )}
+        {pin && (
+          <PinField
+            inspectionId={inspectionId}
+            pin={pin}
+            onOpenPlan={onOpenPlan}
+          />
+        )}
+      </FieldStack>
     </ScrollArea>
   );
 }

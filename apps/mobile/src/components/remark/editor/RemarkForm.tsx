@@ -9,7 +9,7 @@ import { Banner, ConfirmationSheet } from "../../ui";
 import { PhotoField } from "../photos/PhotoField";
 import { DescriptionField } from "./DescriptionField";
 import { EditorActions } from "./EditorActions";
-import { EditorColumns } from "./EditorColumns";
+import { FieldStack } from "./FieldStack";
 import { KeyboardSafeForm } from "./KeyboardSafeForm";
 import { PinField } from "./PinField";
 import { SeverityField } from "./SeverityField";
@@ -74,42 +74,34 @@ export function RemarkForm({ draft, onOpenPlan }: RemarkFormProps) {
           message={t("remark.draftRestored")}
         />
       )}
-      <EditorColumns
-        textFields={
-          <>
-            <DescriptionField
-              ref={descriptionRef}
-              text={fields.text}
-              phrases={item?.suggestedRemarks ?? []}
-              isMissing={hasTriedToSave && isDescriptionEmpty}
-              onChange={fields.setText}
-            />
-            <SeverityField
-              severity={fields.severity}
-              onChange={fields.setSeverity}
-            />
-          </>
-        }
-        mediaFields={
-          <>
-            <PhotoField
-              draft={draft}
-              photoImports={photoImports}
-              persistDraft={fields.persist}
-              onRemove={form.removePhoto}
-            />
-            <PinField
-              inspectionId={draft.inspectionId}
-              pin={createPin(draft.remarkId, {
-                ...draft,
-                severity: fields.severity,
-              })}
-              onOpenPlan={() => void openPlan()}
-              onRemove={form.removePin}
-            />
-          </>
-        }
-      />
+      <FieldStack>
+        <DescriptionField
+          ref={descriptionRef}
+          text={fields.text}
+          phrases={item?.suggestedRemarks ?? []}
+          isMissing={hasTriedToSave && isDescriptionEmpty}
+          onChange={fields.setText}
+        />
+        <SeverityField
+          severity={fields.severity}
+          onChange={fields.setSeverity}
+        />
+        <PhotoField
+          draft={draft}
+          photoImports={photoImports}
+          persistDraft={fields.persist}
+          onRemove={form.removePhoto}
+        />
+        <PinField
+          inspectionId={draft.inspectionId}
+          pin={createPin(draft.remarkId, {
+            ...draft,
+            severity: fields.severity,
+          })}
+          onOpenPlan={() => void openPlan()}
+          onRemove={form.removePin}
+        />
+      </FieldStack>
       <ConfirmationSheet
         isOpen={exitGuard.sheet.isOpen}
         isDestructive

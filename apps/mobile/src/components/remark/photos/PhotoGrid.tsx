@@ -3,6 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { spacing } from "../../../theme";
 
+const COLUMN_COUNTS = {
+  compact: { small: 3, large: 2 },
+  phone: { small: 4, large: 2 },
+  tablet: { small: 5, large: 3 },
+};
+
 const ColumnCountContext = createContext(1);
 
 interface PhotoGridProps {
@@ -11,9 +17,11 @@ interface PhotoGridProps {
 }
 
 export function PhotoGrid({ hasLargeCells, children }: PhotoGridProps) {
-  const smallCellCount = useWindowLayout().isCompact ? 3 : 4;
+  const { isTablet, isCompact } = useWindowLayout();
+  const phoneSize = isCompact ? "compact" : "phone";
+  const columnCounts = COLUMN_COUNTS[isTablet ? "tablet" : phoneSize];
   return (
-    <ColumnCountContext value={hasLargeCells ? 2 : smallCellCount}>
+    <ColumnCountContext value={columnCounts[hasLargeCells ? "large" : "small"]}>
       <View style={styles.grid}>{children}</View>
     </ColumnCountContext>
   );

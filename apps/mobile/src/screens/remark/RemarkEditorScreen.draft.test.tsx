@@ -1,0 +1,119 @@
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter, Platform } from "react-native";
+import {
+  findButton,
+  findDescription,
+  pressButton,
+  readStoredText,
+  renderNewRemark,
+  startRemark,
+  typeDescription,
+  waitForChecklist,
+} from "../../testing/remark/editorActions";
+import { relaunchApp, reportNetworkState } from "../../testing/renderApp";
+
+async function goBackBySystem() {
+  if (Platform.OS === "android")
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+  else
+    await fireEventAsync(await findDescription(), "nativeDismissCancelled", {
+      nativeEvent: { dismissCount: 1 },
+    });
+}
+
+describe("leaving", () => {
+  it("does not ask when nothing changed", async () => {
+    await renderNewRemark();
+
+    await pressButton("Close");
+
+    expect(await waitForChecklist()).toBeOnTheScreen();
+  });
+
+  it("keeps the text when the user declines to discard it", async () => {
+    await renderNewRemark();
+    await typeDescription("Dent by the door");
+
+    await pressButton("Close");
+    await pressButton("Keep editing");
+
+    expect(await findDescription()).toHaveDisplayValue("Dent by the door");
+  });
+
+  it("forgets a discarded draft", async () => {
+    const { device } = await renderNewRemark();
+    await typeDescription("Dent by the door");
+    await waitFor(() =>
+      expect(readStoredText(device)).toContain("Dent by the door"),
+    );
+
+    await pressButton("Close");
+    await pressButton("Discard");
+    await startRemark();
+
+    expect(await findDescription()).toHaveDisplayValue("");
+  });
+
+  it("asks on Android's back button and on the iOS swipe", async () => {
+    await renderNewRemark();
+    await typeDescription("Dent by the door");
+
+    await goBackBySystem();
+
+    expect(await findButton("Keep editing")).toBeOnTheScreen();
+  });
+});
+
+describe("the draft", () => {
+  it("is stored at once when the app goes to the background", async () => {
+    const addListener = jest.mocked(AppState.addEventListener);
+    const { device } = await renderNewRemark();
+    const [, reportAppState] = addListener.mock.lastCall!;
+    jest.useFakeTimers({
+      doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+    });
+    await fireEventAsync.changeText(
+      screen.getByLabelText("Description"),
+      "Dent by the door",
+    );
+
+    await act(async () => reportAppState("background"));
+    jest.useRealTimers();
+
+    expect(readStoredText(device)).toContain("Dent by the door");
+  });
+
+  it("reopens after the app was killed", async () => {
+    const { device } = await renderNewRemark();
+    await typeDescription("Dent by the door");
+    await waitFor(() =>
+      expect(readStoredText(device)).toContain("Dent by the door"),
+    );
+
+    await relaunchApp(device);
+
+    expect(await findDescription()).toHaveDisplayValue("Dent by the door");
+    expect(screen.getByText(/^Draft restored/)).toBeOnTheScreen();
+  });
+
+  it("is kept when the session expires", async () => {
+    const { api, device } = await renderNewRemark();
+    await typeDescription("Dent by the door");
+    await waitFor(() =>
+      expect(readStoredText(device)).toContain("Dent by the door"),
+    );
+    api.isRefreshRefused = true;
+    api.expireAccessTokens();
+
+    await reportNetworkState(false);
+    await reportNetworkState(true);
+    await findButton("Sign in");
+
+    expect(readStoredText(device)).toContain("Dent by the door");
+  });
+});
