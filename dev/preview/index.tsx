@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import { App } from "@novosel/mobile";
 import { registerRootComponent } from "expo";
 import { installAirplaneMode } from "./airplaneMode";
+import "./coveredScreens.css";
 import { createPreviewDevice } from "./createPreviewDevice";
 import { getApiBaseUrl, storeQuerySettings } from "./settings";
 import { PreviewShell } from "./shell/PreviewShell";
