@@ -145,14 +145,16 @@ test("filters and scroll position survive going back from a unit", async ({
 }) => {
   const unit = (await findApartments(database)).filter(
     ({ rooms }) => rooms === 2,
-  )[12];
+  )[40];
   const row = catalog.unitRows.and(
-    catalog.getButton(`Apartment ${unit.unitNumber} ·`),
+    catalog.getButton(
+      `Apartment ${unit.unitNumber} · ${unit.price.toLocaleString("en")}`,
+    ),
   );
   await catalog.openComplex();
   await catalog.getButton(/^2 rooms/).click();
   await expect(catalog.unitRows.first()).toBeVisible();
-  await catalog.scrollUnitList(1700);
+  await catalog.scrollUnitList(5900);
   await expect(row).toBeInViewport();
   const rowBox = await row.boundingBox();
   await row.click();

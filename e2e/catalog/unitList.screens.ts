@@ -48,7 +48,7 @@ test("compare limit", async ({ database, catalog, captureScreen }) => {
 test("floor grid", async ({ page, catalog, captureScreen }) => {
   await catalog.openUnitList();
   await catalog.showFloorGrid();
-  await page.getByTestId("floor-grid").getByRole("button").nth(3).click();
+  await page.getByTestId("floor-grid").getByRole("button").nth(1).click();
   await captureScreen("floor-grid");
 
   await catalog.openUnitList("brickworks", "parking");

@@ -101,6 +101,7 @@ export const catalog = {
     quarterBounds: { min: "From", max: "To" },
     quarterLabels: { min: "Earliest completion", max: "Latest completion" },
     any: "Any",
+    placeholder: "Any",
     reset: "Reset",
     apply: "Apply",
     matchCount_one: "{{count, number}} unit",

@@ -122,6 +122,7 @@ export const catalog: RussianTranslation<typeof english> = {
     quarterBounds: { min: "с", max: "по" },
     quarterLabels: { min: "Сдача не раньше", max: "Сдача не позже" },
     any: "Неважно",
+    placeholder: "—",
     reset: "Сбросить",
     apply: "Показать",
     matchCount_one: "{{count, number}}",
@@ -228,8 +229,8 @@ export const catalog: RussianTranslation<typeof english> = {
   },
   saved: {
     toggle: "В избранное: {{unit}}",
-    priceDown: "Цена снизилась на {{amount}}",
-    priceUp: "Цена выросла на {{amount}}",
+    priceDown: "Дешевле на {{amount}}",
+    priceUp: "Дороже на {{amount}}",
     removed: "Удалено из избранного",
     unavailable: "Снято с продажи и убрано из избранного: {{units}}",
     storageReset:

@@ -1,6 +1,7 @@
 import { EMPTY_FILTERS } from "@novosel/domain";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { BrowseCatalogButton } from "../../components/catalog/BrowseCatalogButton";
 import { ComplexNotFound } from "../../components/catalog/complex/ComplexNotFound";
 import { StorageFailureNotice } from "../../components/catalog/shortlist/StorageNotice";
@@ -22,6 +23,7 @@ import { useUnitList } from "../../hooks/catalog/useUnitList";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import type { CatalogScreenProps } from "../../navigation/catalogRoutes";
 import { SHORTLIST_NAMES } from "../../store/catalog/shortlist";
+import { spacing } from "../../theme";
 
 export function UnitListScreen({ route }: CatalogScreenProps<"UnitList">) {
   const { t } = useTranslation();
@@ -67,7 +69,9 @@ export function UnitListScreen({ route }: CatalogScreenProps<"UnitList">) {
         title={t(`catalog.unitTypes.${unitType}`)}
         subtitle={complexById.get(complexId)?.name}
       >
-        {isCompact && hasUnits && viewSwitch}
+        {isCompact && hasUnits && (
+          <View style={styles.headerAction}>{viewSwitch}</View>
+        )}
       </ScreenHeader>
       <StorageFailureNotice recordNames={SHORTLIST_NAMES} />
       <UnavailableUnitsNotice listName="compared" complexById={complexById} />
@@ -85,3 +89,5 @@ export function UnitListScreen({ route }: CatalogScreenProps<"UnitList">) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerAction: { marginRight: spacing.sm } });

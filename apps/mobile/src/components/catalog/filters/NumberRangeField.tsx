@@ -65,7 +65,7 @@ export function NumberRangeField({
                 {t(`catalog.filters.numberBounds.${bound}`)}
               </Text>
             }
-            placeholder={t("catalog.filters.any")}
+            placeholder={t("catalog.filters.placeholder")}
             value={range[bound]}
             onChangeText={(text) => onChange({ ...range, [bound]: text })}
             onBlur={

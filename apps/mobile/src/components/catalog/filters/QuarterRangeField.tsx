@@ -36,7 +36,11 @@ export function QuarterRangeField({
 
   const label = t("catalog.filters.labels.completion");
   const options = [
-    { value: null, label: t("catalog.filters.any") },
+    {
+      value: null,
+      label: t("catalog.filters.any"),
+      shortLabel: t("catalog.filters.placeholder"),
+    },
     ...quarters.map((value) => ({
       value,
       label: formatCompletion(value),
