@@ -92,6 +92,7 @@ export function InspectionList({
   return (
     <FlashList
       testID="inspection-list"
+      tabIndex={0}
       data={inspections ?? []}
       renderItem={renderCard}
       keyExtractor={getInspectionId}

@@ -1,18 +1,13 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { ItemStateControl } from "../../components/inspection/checklist/ItemStateControl";
 import {
   buildStartedInspection,
   pressButton,
   selectOption,
 } from "../../testing/inspection/checklistFixtures";
-import {
-  openInspection,
-  renderStaffApp,
-} from "../../testing/inspection/renderSignedInApp";
-import {
-  buildInspectionDetail,
-  buildRemark,
-} from "../../testing/workspace/builders";
+import { openChecklist } from "../../testing/inspection/renderSignedInApp";
+import { buildRemark } from "../../testing/workspace/builders";
+import { createDeferred } from "../../testing/workspace/setUpWorkspace";
 
 // The real component, wrapped to count the renders of each row.
 jest.mock("../../components/inspection/checklist/ItemStateControl", () => ({
@@ -26,12 +21,6 @@ const WALLS_OK = /^OK: Walls are even/;
 const WALLS_DEFECT = /^Defect: Walls are even/;
 const CEILING_OK = /^OK: Ceiling is dry/;
 const MARK_REST = "Mark the rest OK: Walls and ceilings";
-
-async function openChecklist(inspection = buildInspectionDetail()) {
-  const testBed = await renderStaffApp({ inspections: [inspection] });
-  await openInspection();
-  return testBed;
-}
 
 function buildInspectionWithRemarks() {
   const remarks = [
@@ -52,6 +41,18 @@ it("marks an item OK and counts it", async () => {
 
   expect(getOption(WALLS_OK)).toBeChecked();
   expect(screen.getByText("1 of 3 checked")).toBeOnTheScreen();
+});
+
+it("shows a tap before the phone has stored it", async () => {
+  const { device } = await openChecklist();
+  const write = createDeferred();
+  jest.spyOn(device.storage, "setItem").mockReturnValueOnce(write.promise);
+
+  await selectOption(WALLS_OK);
+
+  expect(getOption(WALLS_OK)).toBeChecked();
+  expect(screen.getByText("0 of 3 checked")).toBeOnTheScreen();
+  await act(async () => write.resolve());
 });
 
 it("re-renders no other item's row when an item is marked and synced", async () => {

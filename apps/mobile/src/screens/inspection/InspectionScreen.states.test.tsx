@@ -9,21 +9,18 @@ import {
 import {
   createStaffTestBed,
   findInspectionCard,
+  openChecklist,
   openInspection,
   renderSignedInApp,
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
+import { relaunchApp } from "../../testing/renderApp";
 import {
   buildInspectionDetail,
   buildInspectionUnit,
+  buildStaff,
 } from "../../testing/workspace/builders";
 import { buildErrorResponse } from "../../testing/workspace/fakeStaffApi";
-
-async function openChecklist(inspection = buildInspectionDetail()) {
-  const testBed = await renderStaffApp({ inspections: [inspection] });
-  await openInspection();
-  return testBed;
-}
 
 function getItemRow(itemId: string) {
   return screen.getByTestId(`checklist-item-${itemId}`);
@@ -37,6 +34,22 @@ it("opens with finished sections collapsed", async () => {
   ).toBeCollapsed();
   expect(screen.queryByText("Walls are even")).toBeNull();
   expect(screen.getByText("Windows close tightly")).toBeOnTheScreen();
+});
+
+it("opens a finished section expanded when it holds a rejected change", async () => {
+  const { api, device } = await openChecklist(
+    buildStartedInspection({ walls: "ok" }),
+  );
+  api.operationResult = { status: "rejected", code: "invalid_operation" };
+  await selectOption("OK: Ceiling is dry");
+  await screen.findByText("1 not sent");
+
+  await relaunchApp(device);
+  await openInspection();
+
+  expect(getItemRow("ceiling")).toHaveTextContent(
+    /could not accept this change/,
+  );
 });
 
 it("highlights each cause of a blocked completion, and no other item", async () => {
@@ -128,6 +141,24 @@ it("becomes read-only when the unit is reassigned", async () => {
     await screen.findByText(/no longer assigned to you/),
   ).toBeOnTheScreen();
   expect(screen.queryByRole("radio")).toBeNull();
+});
+
+it("shows the age of a team member's inspection that cannot be refreshed", async () => {
+  const head = buildStaff({ id: "head-1", role: "head" });
+  const { api, http, device } = createStaffTestBed({ staffMembers: [head] });
+  // The head's own list is the shortest way to the inspection.
+  http.setBody("/me/inspections", api.listSummaries(buildStaff(), false));
+  await renderSignedInApp(device, head);
+  await fireEventAsync.press(
+    await screen.findByRole("tab", { name: "Inspections" }),
+  );
+  await screen.findByText("Ready offline");
+  http.isOffline = true;
+
+  await openInspection();
+
+  expect(await screen.findByText(/^Offline, data as of/)).toBeOnTheScreen();
+  expect(screen.getByText("Inspector: Anna Sokolova")).toBeOnTheScreen();
 });
 
 it("loads an inspection that is not on the phone on Retry", async () => {

@@ -177,6 +177,18 @@ it("loads the units on Retry after a server error", async () => {
   expect(await findInspectionCard("Apartment 214")).toBeOnTheScreen();
 });
 
+it("shows a unit's new progress on return from its checklist", async () => {
+  await renderStaffApp();
+  await openInspection();
+  await selectOption("OK: Walls are even");
+
+  await pressButton("Back");
+
+  expect(await findInspectionCard("Apartment 214")).toHaveTextContent(
+    /1 of 3 checked/,
+  );
+});
+
 it("counts unsent changes on the sync queue button", async () => {
   const { http } = await renderStaffApp();
   await openInspection();

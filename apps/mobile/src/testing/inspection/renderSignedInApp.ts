@@ -8,6 +8,7 @@ import {
   TEST_API_BASE_URL,
   type TestDevice,
 } from "../renderApp";
+import { buildInspectionDetail } from "../workspace/builders";
 import { createFakeStaffApi, STAFF_PASSWORD } from "../workspace/fakeStaffApi";
 import type { FakeStaffData } from "../workspace/fakeStaffBackend";
 
@@ -54,4 +55,11 @@ export function findInspectionCard(unitTitle: string) {
 export async function openInspection(unitTitle = "Apartment 214") {
   await fireEventAsync.press(await findInspectionCard(unitTitle));
   await screen.findByRole("button", { name: "Share report" });
+}
+
+/** Starts the app with one assigned inspection and opens it. */
+export async function openChecklist(inspection = buildInspectionDetail()) {
+  const testBed = await renderStaffApp({ inspections: [inspection] });
+  await openInspection();
+  return testBed;
 }

@@ -1,17 +1,17 @@
-import type { ItemState } from "@novosel/domain";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
-import type { ItemView } from "../../../offline/view/types";
+
 import { useItemView } from "../../../store/workspace";
 import { colors, sizes, spacing } from "../../../theme";
 import { Banner, commonStyles, Icon, Text, Touchable } from "../../ui";
 import { StatusLabel } from "../StatusLabel";
 import { ItemRemarks } from "./ItemRemarks";
 import { ItemStateControl } from "./ItemStateControl";
+import type { MarkItem } from "./useChecklistActions";
 
 const EDITABLE_ROW_HEIGHT = 68;
 const REMARK_TOGGLE_HIT_SLOP = { top: 14, bottom: 14 };
@@ -24,7 +24,7 @@ interface ItemRowProps {
   shouldHighlightBlocker: boolean;
   areRemarksCollapsed: boolean;
   onToggleRemarks: (itemId: string) => void;
-  onMark: (item: ItemView, state: ItemState) => void;
+  onMark: MarkItem;
 }
 
 export const ItemRow = memo(function ItemRow({

@@ -1,9 +1,11 @@
 import type { ItemState } from "@novosel/domain";
+import { startTransition, useOptimistic } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ItemView } from "../../../offline/view/types";
 import { colors, radii, sizes, spacing, tones } from "../../../theme";
 import { commonStyles, Icon, Pill, Text, Touchable } from "../../ui";
+import type { MarkItem } from "./useChecklistActions";
 
 const ICON_SIZE = 16;
 
@@ -18,7 +20,7 @@ interface ItemStateControlProps {
   isEditable: boolean;
   /** The buttons share the row's full width. */
   isStretched: boolean;
-  onMark: (item: ItemView, state: ItemState) => void;
+  onMark: MarkItem;
 }
 
 /** The OK and Defect buttons, or the item's state alone when it is read-only. */
@@ -29,6 +31,20 @@ export function ItemStateControl({
   onMark,
 }: ItemStateControlProps) {
   const { t } = useTranslation();
+
+  // A tap shows while it is being stored, and reverts if that fails. The list may recycle the row meanwhile.
+  const [optimisticItem, setOptimisticItem] = useOptimistic(item);
+  const shownState = (optimisticItem.id === item.id ? optimisticItem : item)
+    .state;
+
+  function markItem(state: ItemState) {
+    const write = onMark(item, state);
+    if (write === null) return;
+    startTransition(async () => {
+      setOptimisticItem({ ...item, state });
+      await write;
+    });
+  }
 
   if (!isEditable) {
     return (
@@ -42,7 +58,7 @@ export function ItemStateControl({
     <View role="radiogroup" aria-label={item.text} style={commonStyles.row}>
       {(["ok", "defect"] as const).map((state) => {
         const label = t(`inspection.checklist.state.${state}`);
-        const isSelected = item.state === state;
+        const isSelected = shownState === state;
         const isPending = isSelected && item.syncState === "pending";
         const { tone, icon } = STATE_APPEARANCES[state];
         const { foreground, background } = tones[tone];
@@ -52,7 +68,7 @@ export function ItemStateControl({
             role="radio"
             aria-label={`${label}: ${item.text}${isPending ? `, ${t("syncQueue.status.waiting")}` : ""}`}
             aria-checked={isSelected}
-            onPress={() => onMark(item, state)}
+            onPress={() => markItem(state)}
             style={[
               styles.button,
               isStretched ? commonStyles.fill : styles[state],

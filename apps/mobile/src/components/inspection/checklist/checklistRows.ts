@@ -38,6 +38,16 @@ export function listBlockingItems({
     .flatMap(({ id }) => itemsById[id] ?? []);
 }
 
+function hasFailure(item: ItemView, { remarksById }: InspectionView): boolean {
+  const remarks = item.remarkIds.flatMap((id) => remarksById[id] ?? []);
+  return (
+    [item, ...remarks].some(({ syncState }) => syncState === "failed") ||
+    remarks.some(({ photos }) =>
+      photos.some(({ uploadState }) => uploadState === "failed"),
+    )
+  );
+}
+
 /** Finished sections start collapsed, so that the screen opens on the remaining work, if there is any. */
 export function findInitiallyCollapsedSectionIds(
   view: InspectionView,
@@ -45,8 +55,8 @@ export function findInitiallyCollapsedSectionIds(
   const blockingItems = listBlockingItems(view);
   if (!view.isEditable || blockingItems.length === 0) return new Set();
 
-  const failedItems = Object.values(view.itemsById).filter(
-    ({ syncState }) => syncState === "failed",
+  const failedItems = Object.values(view.itemsById).filter((item) =>
+    hasFailure(item, view),
   );
   const expandedIds = new Set(
     [...blockingItems, ...failedItems].map(({ sectionId }) => sectionId),

@@ -9,6 +9,12 @@ import { useShowToast } from "../../ui";
 import { useConfirmation } from "../useConfirmation";
 import { useReadInspectionView } from "./useReadInspectionView";
 
+/** Returns the write, which never rejects, or null when the user must confirm first. */
+export type MarkItem = (
+  item: ItemView,
+  state: ItemState,
+) => Promise<unknown> | null;
+
 /** markItem and markRestOk keep their references, because every row receives them. */
 export function useChecklistActions(inspectionId: string) {
   const { t } = useTranslation();
@@ -35,12 +41,13 @@ export function useChecklistActions(inspectionId: string) {
   );
   const { requestConfirmation } = okConfirmation;
 
-  const markItem = useCallback(
-    (item: ItemView, state: ItemState) => {
+  const markItem = useCallback<MarkItem>(
+    (item, state) => {
       const needsConfirmation =
         state === "ok" && item.state !== "ok" && item.remarkIds.length > 0;
-      if (needsConfirmation) requestConfirmation(item);
-      else void saveStates([item.id], state);
+      if (!needsConfirmation) return saveStates([item.id], state);
+      requestConfirmation(item);
+      return null;
     },
     [requestConfirmation, saveStates],
   );

@@ -1,5 +1,7 @@
-import { type ReactNode, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { shallowEqual } from "react-redux";
 import { useAssignedInspections, useWorkspace } from "../../../store/workspace";
 import { InspectionList } from "../InspectionList";
 import { StatusFilter, type StatusFilterValue } from "./StatusFilter";
@@ -10,13 +12,31 @@ interface AssignedInspectionListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function AssignedInspectionList({
+type FilteredListProps = AssignedInspectionListProps &
+  ReturnType<typeof useAssignedInspections> & { isFocused: boolean };
+
+export function AssignedInspectionList(props: AssignedInspectionListProps) {
+  const assigned = useAssignedInspections();
+  const isFocused = useIsFocused();
+  return <FocusedFilteredList {...props} {...assigned} isFocused={isFocused} />;
+}
+
+/** Every tap on a checklist changes a card's counts, so the list waits while that screen covers it. */
+const FocusedFilteredList = memo(
+  FilteredList,
+  (previous, next) => !next.isFocused || shallowEqual(previous, next),
+);
+
+function FilteredList({
   header,
   onRefresh,
-}: AssignedInspectionListProps) {
+  inspections,
+  fetchedAt,
+  load,
+}: FilteredListProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { inspections, fetchedAt, load } = useAssignedInspections();
+
   const [selectedFilter, setSelectedFilter] =
     useState<StatusFilterValue>("all");
 

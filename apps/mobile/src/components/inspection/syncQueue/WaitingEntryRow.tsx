@@ -9,7 +9,7 @@ import { commonStyles, Icon, ProgressBar, Text } from "../../ui";
 import { QueueEntryHeading } from "./QueueEntryHeading";
 import { useSecondsUntil } from "./useSecondsUntil";
 
-const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_TENTH_MEGABYTE = 100_000;
 const WAITING_ICON = <Icon name="time-outline" color="textSecondary" />;
 
 export const WaitingEntryRow = memo(function WaitingEntryRow({
@@ -38,7 +38,7 @@ function PhotoProgress({ entry }: { entry: QueueEntry & { kind: "photo" } }) {
   const seconds = useSecondsUntil(nextAttemptAt);
 
   function formatMegabytes(bytes: number): string {
-    return formatNumber(Math.ceil((bytes / BYTES_PER_MEGABYTE) * 10) / 10);
+    return formatNumber(Math.ceil(bytes / BYTES_PER_TENTH_MEGABYTE) / 10);
   }
 
   function formatNextAttempt(): string | null {
@@ -66,7 +66,7 @@ function PhotoProgress({ entry }: { entry: QueueEntry & { kind: "photo" } }) {
       detail={
         totalBytes
           ? t("syncQueue.uploadedSize", {
-              sent: formatMegabytes(fraction * totalBytes),
+              sent: formatMegabytes(sentBytes ?? 0),
               total: formatMegabytes(totalBytes),
             })
           : null
