@@ -1,7 +1,12 @@
 import { expect, it } from "vitest";
 import { searchComplexes } from "./search.ts";
 
-const NAMES = ["ЖК «Зелёный берег»", "Семеновский парк", "Riverline Towers"];
+const NAMES = [
+  "ЖК «Зелёный берег»",
+  "Семеновский парк",
+  "Riverline Towers",
+  "АвиаDом",
+];
 
 function searchNames(query: string) {
   const complexes = NAMES.map((name) => ({ name }));
@@ -14,6 +19,7 @@ it.each([
   ["Ё in the query", "СЕМЁНОВСКИЙ", "Семеновский парк"],
   ["a decomposed ё", "зеле\u0308ный", "ЖК «Зелёный берег»"],
   ["the kind of quotation marks", 'жк "зелёный', "ЖК «Зелёный берег»"],
+  ["a Latin letter in a Cyrillic name", "авиадом", "АвиаDом"],
   ["word order and extra spaces", "  towers   river ", "Riverline Towers"],
 ])("ignores %s", (_, query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName]);

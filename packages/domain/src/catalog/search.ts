@@ -1,11 +1,21 @@
 import type { Complex } from "../contract/index.ts";
 
-/** Folds the differences that a search ignores: letter case, ё/е and quotation marks. */
-export function normalizeSearchText(text: string): string {
+/** The letters that have a one-letter Latin equivalent, at the same index in both strings. */
+const CYRILLIC_LETTERS = "абвгдеёзиклмнопрстуф";
+const LATIN_LETTERS = "abvgdeeziklmnoprstuf";
+
+/**
+ * Folds the differences that a search ignores: letter case, ё/е, quotation marks, and the
+ * alphabet, since developers' brands mix the two ("АвиаDом").
+ */
+function normalizeSearchText(text: string): string {
   return text
     .normalize("NFC")
     .toLowerCase()
-    .replace(/ё/g, "е")
+    .replace(
+      /[а-яё]/g,
+      (letter) => LATIN_LETTERS[CYRILLIC_LETTERS.indexOf(letter)] ?? letter,
+    )
     .replace(/["«»“”„]/g, " ");
 }
 

@@ -1,5 +1,6 @@
 import { buildComplex } from "@novosel/domain/testing";
 import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import {
   buildUnits,
   listUnitNumbers,
@@ -90,6 +91,15 @@ it("shares the complex with its link", async () => {
   expect(device.sharing.texts).toEqual([
     `Brickworks Quarter · from 10,000,000\u00a0₽\n12 Kiln Lane, Moscow\nnovosel://complexes/${buildComplex().id}`,
   ]);
+});
+
+it("dials the sales office", async () => {
+  await renderComplex();
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
+
+  await pressButton("Call sales");
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith("tel:+74950002001");
 });
 
 it("offers no list when no unit is available", async () => {

@@ -25,6 +25,10 @@ export function ComparisonHeadings({
 
   function renderHeading({ unit, addedPrice }: ShortlistEntry) {
     const complexName = complexById.get(unit.complexId)?.name;
+    const title =
+      unit.unitNumber === null
+        ? format.formatUnitKind(unit)
+        : format.formatUnitTitle(unit);
     const difference = unit.price - addedPrice;
     const priceChange =
       difference !== 0 && format.formatPriceChange(difference);
@@ -33,7 +37,7 @@ export function ComparisonHeadings({
         key={unit.id}
         aria-label={joinDetails(
           format.formatPrice(unit.price),
-          format.formatUnitTitle(unit),
+          title,
           complexName,
           priceChange,
         )}
@@ -50,7 +54,7 @@ export function ComparisonHeadings({
           {format.formatPrice(unit.price)}
         </Text>
         <Text variant="metadata" weight="semibold" numberOfLines={2}>
-          {format.formatUnitTitle(unit)}
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {complexName}

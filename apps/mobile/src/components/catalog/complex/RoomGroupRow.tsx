@@ -45,18 +45,18 @@ export function RoomGroupRow({
     <Touchable
       aria-label={joinDetails(title, formatFromPrice(minPrice), details)}
       onPress={onPress}
-      style={[commonStyles.row, commonStyles.dividerBelow, styles.row]}
+      style={[commonStyles.dividerBelow, styles.row]}
     >
-      <View style={commonStyles.fill}>
-        <View style={[commonStyles.spacedRow, styles.headline]}>
-          <Text weight="semibold">{title}</Text>
+      <View style={[commonStyles.spacedRow, styles.headline]}>
+        <Text weight="semibold">{title}</Text>
+        <View style={commonStyles.row}>
           <FromPrice price={minPrice} />
+          <Icon name="chevron-forward" size={16} color="textSecondary" />
         </View>
-        <Text variant="metadata" color="textSecondary">
-          {details}
-        </Text>
       </View>
-      <Icon name="chevron-forward" size={16} color="textSecondary" />
+      <Text variant="metadata" color="textSecondary">
+        {details}
+      </Text>
     </Touchable>
   );
 }
