@@ -41,9 +41,8 @@ test("plan without pins", async ({ page, t, editor, plan, captureScreen }) => {
 });
 
 test("read-only plan", async ({ page, t, editor, plan, captureScreen }) => {
-  const inspector = new InspectionDriver(page, t);
-  await inspector.openHistory();
-  await inspector.getCard("208").click();
+  await new InspectionDriver(page, t).openHistory();
+  await editor.openInspection("208");
   await plan.openFromChecklist();
   await captureScreen("plan-read-only");
 

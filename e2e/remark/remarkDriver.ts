@@ -53,12 +53,22 @@ export class RemarkDriver {
     return this.page.getByRole("button", { name });
   }
 
-  openInspection(unitNumber: string): Promise<void> {
-    return this.inspector.openInspection(unitNumber);
+  scrollTo(element: Locator): Promise<void> {
+    return this.inspector.scrollTo(element);
+  }
+
+  /** Opens a card of any list: assigned, history or team. */
+  async openInspection(unitNumber: string): Promise<void> {
+    const card = this.inspector.getCard(unitNumber).first();
+    await this.scrollTo(card);
+    await card.click();
+    await expect(
+      this.page.getByRole("heading", { name: unitNumber }),
+    ).toBeVisible();
   }
 
   async openRemark(number: number): Promise<void> {
-    await this.inspector.scrollTo(this.getRemarkRow(number));
+    await this.scrollTo(this.getRemarkRow(number));
     await this.getRemarkRow(number).click();
     await expect(
       this.page.getByRole("heading", {
@@ -75,7 +85,7 @@ export class RemarkDriver {
     const button = this.getButton(
       `${this.t("inspection.checklist.addRemark")}: ${itemText}`,
     );
-    await this.inspector.scrollTo(button);
+    await this.scrollTo(button);
     await button.click();
     await expect(this.description).toBeVisible();
   }

@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
   },
   retryOverlay: {
     alignItems: "center",
-    justifyContent: "flex-end",
-    paddingBottom: spacing.md,
+    justifyContent: "center",
+    paddingTop: spacing.lg,
     borderRadius: radii.input,
     borderWidth: 2,
     borderColor: colors.errorFill,
