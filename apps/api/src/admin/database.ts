@@ -12,7 +12,8 @@ import { sql } from "drizzle-orm";
 import { parseDatabaseUrl } from "../infra/configuration/settings.ts";
 import { verifyDatabase } from "../infra/database/verifyDatabase.ts";
 import type { CommandContext } from "./context.ts";
-import { CommandError, getErrorMessage } from "./errors.ts";
+import { getErrorMessage } from "../infra/getErrorMessage.ts";
+import { CommandError } from "./errors.ts";
 
 /** Returns the number of migrations that were applied. */
 export function applyMigrations(context: CommandContext): Promise<number> {

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { StartupError } from "../infra/startupError.ts";
-import { CommandError, getErrorMessage } from "./errors.ts";
+import { getErrorMessage } from "../infra/getErrorMessage.ts";
+import { CommandError } from "./errors.ts";
 
 /** Returns one line for an expected failure and the stack trace for a defect. */
 export function describeError(error: unknown): string {

@@ -1,4 +1,5 @@
 import { Command, CommanderError } from "commander";
+import { addComplexCommands } from "./commands/complexCommands.ts";
 import { addImportCommands } from "./commands/importCommands.ts";
 import { addInspectionCommands } from "./commands/inspectionCommands.ts";
 import { addStaffCommands } from "./commands/staffCommands.ts";
@@ -46,6 +47,7 @@ function createProgram(context: CommandContext): Command {
     });
   addImportCommands(program, context);
   addStaffCommands(program, context);
+  addComplexCommands(program, context);
   addUnitCommands(program, context);
   addInspectionCommands(program, context);
   return program;

@@ -1,5 +1,4 @@
-import { isIP } from "node:net";
-import { type Command, InvalidArgumentError } from "commander";
+import type { Command } from "commander";
 import { importComplexes } from "../complexes/importComplexes.ts";
 import type { CommandContext } from "../context.ts";
 import { runWithMigratedDatabase } from "../database.ts";
@@ -14,6 +13,12 @@ import { importStaff } from "../staff/importStaff.ts";
 import { importContacts } from "../teams/importContacts.ts";
 import { importRates } from "../teams/importRates.ts";
 import { importUnits } from "../units/importUnits.ts";
+import {
+  addComplexName,
+  appendAddress,
+  appendValue,
+  parseEncoding,
+} from "./optionParsers.ts";
 
 export function addImportCommands(
   program: Command,
@@ -59,6 +64,11 @@ export function addImportCommands(
         "--source-name <name>",
         "the source whose units the file replaces",
         "default",
+      )
+      .option(
+        "--complex-name <id=name>",
+        "the name of the complex with this yandex-building-id (repeatable)",
+        addComplexName,
       )
       .option(
         "--skip-invalid",
@@ -140,25 +150,4 @@ async function runImportCommand<Options>(
     throw error;
   }
   printReport(context.terminal, report, options);
-}
-
-function parseEncoding(name: string): string {
-  try {
-    return new TextDecoder(name).encoding;
-  } catch {
-    throw new InvalidArgumentError(
-      "Expected an encoding such as utf-8, windows-1251 or utf-16le.",
-    );
-  }
-}
-
-function appendValue(value: string, previousValues: string[] = []): string[] {
-  return [...previousValues, value];
-}
-
-function appendAddress(value: string, previousValues?: string[]): string[] {
-  if (isIP(value) === 0) {
-    throw new InvalidArgumentError("Expected an IP address.");
-  }
-  return appendValue(value, previousValues);
 }

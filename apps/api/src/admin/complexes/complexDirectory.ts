@@ -1,5 +1,5 @@
 import { complexes, type QueryExecutor } from "@novosel/database";
-import { InvalidValueError } from "../errors.ts";
+import { CommandError, InvalidValueError } from "../errors.ts";
 import { type Cell, foldText, parseText } from "../values/text.ts";
 
 export type StoredComplex = typeof complexes.$inferSelect;
@@ -25,4 +25,14 @@ export async function loadComplexesByKey(
 ): Promise<Map<string, StoredComplex>> {
   const rows = await database.select().from(complexes);
   return new Map(rows.map((row) => [buildComplexKey(row.name), row]));
+}
+
+export async function getComplex(
+  database: QueryExecutor,
+  name: string,
+): Promise<StoredComplex> {
+  const complexesByKey = await loadComplexesByKey(database);
+  const complex = complexesByKey.get(buildComplexKey(name));
+  if (!complex) throw new CommandError(`No complex is named "${name}"`);
+  return complex;
 }

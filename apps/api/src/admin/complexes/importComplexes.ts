@@ -14,7 +14,7 @@ import {
   replaceBlank,
 } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows } from "../input/row.ts";
+import { iterateValidRows } from "../input/inputRow.ts";
 import { parsePhone } from "../values/contacts.ts";
 import { parseParagraphs, parseText } from "../values/text.ts";
 import {

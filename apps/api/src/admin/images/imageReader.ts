@@ -5,7 +5,7 @@ import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from "request-filtering-agent";
-import { getErrorMessage } from "../errors.ts";
+import { getErrorMessage } from "../../infra/getErrorMessage.ts";
 import { readFileWithinLimit } from "../input/inputFile.ts";
 
 const MAX_IMAGE_MEGABYTES = 20;

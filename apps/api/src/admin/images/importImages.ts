@@ -7,7 +7,8 @@ import {
 } from "../../infra/media/catalogImages.ts";
 import { createMediaStorage } from "../../infra/media/createMediaStorage.ts";
 import type { MediaStorage } from "../../infra/media/mediaStorage.ts";
-import { CommandError, getErrorMessage } from "../errors.ts";
+import { getErrorMessage } from "../../infra/getErrorMessage.ts";
+import { CommandError } from "../errors.ts";
 import type { ImportJob } from "../import/importJob.ts";
 import { getFileFormat } from "../input/inputFile.ts";
 import { DryRunMediaStorage } from "./dryRunMediaStorage.ts";

@@ -4,7 +4,7 @@ import type { DatabaseContext } from "../context.ts";
 import { runExclusiveTransaction } from "../database.ts";
 import { CommandError } from "../errors.ts";
 import type { Columns } from "../input/columns.ts";
-import type { Row } from "../input/row.ts";
+import type { InputRow } from "../input/inputRow.ts";
 import { readTable, type TableOptions } from "../input/table.ts";
 import type { ImportReport } from "./importReport.ts";
 import type { ReportOptions } from "./printReport.ts";
@@ -25,7 +25,7 @@ export interface ImportJob<Options = unknown> extends DatabaseContext {
 export async function readNonEmptyTable<Definition extends Columns>(
   { filePath, options, report }: ImportJob,
   columns: Definition,
-): Promise<Row<Definition>[]> {
+): Promise<InputRow<Definition>[]> {
   const rows = await readTable(filePath, columns, options, report);
   if (rows.length === 0) throw new CommandError(`${filePath} has no data rows`);
   return rows;

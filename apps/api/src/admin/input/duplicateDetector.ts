@@ -1,13 +1,13 @@
 import { formatLocation, type Location } from "../import/importReport.ts";
 import type { Columns } from "./columns.ts";
-import type { Row } from "./row.ts";
+import type { InputRow } from "./inputRow.ts";
 
 export class DuplicateDetector {
   private readonly locationsByKey = new Map<string, Location>();
 
   /** Returns true, and rejects the row at column, when an earlier row had the same key. */
   rejectDuplicate<Definition extends Columns>(
-    row: Row<Definition>,
+    row: InputRow<Definition>,
     column: keyof Definition & string,
     key: string,
   ): boolean {

@@ -1,6 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
-import { CommandError, getErrorMessage } from "../errors.ts";
+import { getErrorMessage } from "../../infra/getErrorMessage.ts";
+import { CommandError } from "../errors.ts";
 
 const MAX_FILE_MEGABYTES = 200;
 

@@ -23,7 +23,7 @@ async function writeInput(content, name) {
   return filePath;
 }
 
-async function read(content, { name = "table.csv", ...options } = {}) {
+async function readInput(content, { name = "table.csv", ...options } = {}) {
   const report = new ImportReport();
   const filePath = await writeInput(content, name);
   const rows = await readTable(
@@ -39,7 +39,10 @@ async function readWorkbook(sheets, options = {}) {
   const workbook = writeExcelFile(
     Object.entries(sheets).map(([sheet, data]) => ({ sheet, data })),
   );
-  return read(await workbook.toBuffer(), { name: "table.xlsx", ...options });
+  return readInput(await workbook.toBuffer(), {
+    name: "table.xlsx",
+    ...options,
+  });
 }
 
 describe("a CSV file", () => {
@@ -52,19 +55,23 @@ describe("a CSV file", () => {
     ["empty rows", "name,area\n,\n  \nA,24.7\n\n"],
     ["spaces around values", 'name , area\n "A" , 24.7 '],
     ["a total row", "name,area\nA,24.7\nИтого:,24.7"],
+    ["a subtotal row", "name,area\nA,24.7\nИтого по корпусу 1,24.7"],
+    ["a delimiter after every row", "name,area\nA,24.7,"],
     ["a repeated header", "name,area\nname,area\nA,24.7"],
   ])("is read with %s", async (_description, content) => {
-    expect((await read(content)).values).toEqual([{ name: "A", area: 24.7 }]);
+    expect((await readInput(content)).values).toEqual([
+      { name: "A", area: 24.7 },
+    ]);
   });
 
   it("keeps quotes inside an unquoted value", async () => {
-    const { values } = await read('name,area\nЖК "Роща",1');
+    const { values } = await readInput('name,area\nЖК "Роща",1');
 
     expect(values[0].name).toBe('ЖК "Роща"');
   });
 
   it("names the line, column and value of an invalid cell", async () => {
-    const { report } = await read(
+    const { report } = await readInput(
       'Title\r\nname,Area\r\n"A\r\nB",1\r\n\r\nC,big',
     );
 
@@ -74,19 +81,25 @@ describe("a CSV file", () => {
   });
 
   it("rejects a row that an unquoted decimal comma made too long", async () => {
-    const { report } = await read("name,area\nA,24,7");
+    const { report } = await readInput("name,area\nA,24,7");
 
     expect(report.problems[0].message).toContain("3 fields");
   });
 
+  it("rejects a row that a decimal comma shifted into its blank last cell", async () => {
+    const { report } = await readInput("name,area,note\nA,24,7,\nB,30,");
+
+    expect(report.problems).toMatchObject([{ line: 2 }]);
+  });
+
   it("rejects a formula error in a text column", async () => {
-    const { report } = await read("name,area\n#REF!,1");
+    const { report } = await readInput("name,area\n#REF!,1");
 
     expect(report.problems[0].message).toContain("formula error");
   });
 
   it("is decoded with the given encoding", async () => {
-    const { values } = await read(WINDOWS_1251_TABLE, {
+    const { values } = await readInput(WINDOWS_1251_TABLE, {
       encoding: "windows-1251",
     });
 
@@ -100,7 +113,7 @@ describe("a CSV file", () => {
     ["a missing column", "name,size\nA,1", 'Missing column "area"'],
     ["one column twice", "name,название,area\nA,B,1", "Ambiguous header"],
   ])("is refused with %s", async (_description, content, message) => {
-    await expect(read(content)).rejects.toThrow(message);
+    await expect(readInput(content)).rejects.toThrow(message);
   });
 });
 
@@ -141,14 +154,14 @@ describe("an XLSX file", () => {
   });
 
   it("is refused when it is not a workbook", async () => {
-    await expect(read("name,area", { name: "table.xlsx" })).rejects.toThrow(
-      "Not a readable XLSX",
-    );
+    await expect(
+      readInput("name,area", { name: "table.xlsx" }),
+    ).rejects.toThrow("Not a readable XLSX");
   });
 });
 
 it("names an unknown file format", async () => {
-  await expect(read("", { name: "prices.pdf" })).rejects.toThrow(
+  await expect(readInput("", { name: "prices.pdf" })).rejects.toThrow(
     "Unknown format",
   );
 });

@@ -3,18 +3,15 @@ import type { ImportReport } from "../import/importReport.ts";
 import { formatCell } from "../values/text.ts";
 import { type Columns, isBlankCell } from "./columns.ts";
 import { parseCsvSheet } from "./csvSheet.ts";
-import {
-  findHeader,
-  getMissingColumns,
-  type Header,
-  validateHeader,
-} from "./header.ts";
+import { findHeader, type Header, validateHeader } from "./header.ts";
 import { getFileFormat, readBinaryFile, readTextFile } from "./inputFile.ts";
-import { type Field, Row } from "./row.ts";
+import { type Field, InputRow } from "./inputRow.ts";
+import { selectSheets } from "./selectSheets.ts";
 import type { Sheet, SheetRow } from "./sheet.ts";
 import { parseXlsxSheets } from "./xlsxSheets.ts";
 
-const TOTAL_ROW_LABEL = /^(итого|всего|(grand )?totals?)\s*:?$/i;
+const TOTAL_ROW_LABEL =
+  /^(итого( .*)?|всего( по .*)?|(grand |sub)?totals?)\s*:?$/i;
 
 export interface TableOptions {
   encoding: string;
@@ -28,20 +25,11 @@ export async function readTable<Definition extends Columns>(
   columns: Definition,
   options: TableOptions,
   report: ImportReport,
-): Promise<Row<Definition>[]> {
+): Promise<InputRow<Definition>[]> {
   const sheets = await readSheets(filePath, columns, options);
-  const selectedSheets = options.sheet
-    ? options.sheet.map((name) => getSheet(sheets, name))
-    : selectDefaultSheets(sheets, columns);
-
-  for (const sheet of sheets) {
-    if (hasContent(sheet) && !selectedSheets.includes(sheet)) {
-      report.addWarning(`Sheet "${sheet.name}" is ignored`);
-    }
-  }
-  return selectedSheets
-    .filter(hasContent)
-    .flatMap((sheet) => parseSheet(sheet, columns, report));
+  return selectSheets(sheets, columns, options.sheet, report).flatMap((sheet) =>
+    parseSheet(sheet, columns, report),
+  );
 }
 
 async function readSheets(
@@ -59,40 +47,22 @@ async function readSheets(
   }
 }
 
-function getSheet(sheets: Sheet[], name: string): Sheet {
-  const sheet = sheets.find((candidate) => candidate.name === name);
-  if (!sheet) throw new CommandError(`The file has no sheet "${name}"`);
-  return sheet;
-}
-
-/** A second sheet with the same columns may be another building or last year's prices. */
-function selectDefaultSheets(sheets: Sheet[], columns: Columns): Sheet[] {
-  const tableSheets = sheets.filter(
-    ({ rows }) =>
-      getMissingColumns(findHeader(rows, columns), columns).length === 0,
-  );
-  if (tableSheets.length > 1) {
-    const names = tableSheets.map(({ name }) => `"${name}"`).join(", ");
-    throw new CommandError(
-      `Sheets ${names} all have the expected columns: name each one to import with --sheet`,
-    );
-  }
-  return tableSheets.length === 1
-    ? tableSheets
-    : sheets.filter(hasContent).slice(0, 1);
-}
-
 function parseSheet<Definition extends Columns>(
   sheet: Sheet,
   columns: Definition,
   report: ImportReport,
-): Row<Definition>[] {
+): InputRow<Definition>[] {
   const header = findHeader(sheet.rows, columns);
   validateHeader(header, columns);
   const dataRows = sheet.rows.filter(
     (row) => row.line > header.line && isDataRow(row, header),
   );
   reportIgnoredColumns(header, dataRows, report);
+  // A blank extra field is harmless only when the exporter ends every row with a delimiter.
+  const columnCount = header.texts.length;
+  const hasTrailingDelimiters = dataRows.every(
+    ({ cells }) => cells.length > columnCount,
+  );
 
   return dataRows.map(({ line, cells }) => {
     const fields: Partial<Record<keyof Definition, Field>> = {};
@@ -102,11 +72,18 @@ function parseSheet<Definition extends Columns>(
         cell: cells[index] ?? null,
       };
     }
-    const row = new Row({ sheet: sheet.name, line }, columns, fields, report);
-    if (!cells.slice(header.texts.length).every(isBlankCell)) {
+    const row = new InputRow(
+      { sheet: sheet.name, line },
+      columns,
+      fields,
+      report,
+    );
+    const extraCells = cells.slice(columnCount);
+    const isPadding = hasTrailingDelimiters && extraCells.every(isBlankCell);
+    if (extraCells.length > 0 && !isPadding) {
       row.rejectField(
         { header: String(cells.length), cell: cells.at(-1) ?? null },
-        `the row has ${cells.length} fields and the header ${header.texts.length}: put a value that contains the delimiter in quotes`,
+        `the row has ${cells.length} fields and the header ${columnCount}: put a value that contains the delimiter in quotes`,
       );
     }
     return row;
@@ -138,8 +115,4 @@ function reportIgnoredColumns(
       report.ignoredColumns.add(`column ${index + 1}, without a header`);
     }
   }
-}
-
-function hasContent({ rows }: Sheet): boolean {
-  return rows.some(({ cells }) => !cells.every(isBlankCell));
 }

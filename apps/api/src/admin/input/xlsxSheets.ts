@@ -1,5 +1,6 @@
 import readExcelFile from "read-excel-file/node";
-import { CommandError, getErrorMessage } from "../errors.ts";
+import { getErrorMessage } from "../../infra/getErrorMessage.ts";
+import { CommandError } from "../errors.ts";
 import type { Cell } from "../values/text.ts";
 import type { Sheet } from "./sheet.ts";
 

@@ -8,15 +8,12 @@ import {
 import { formatLocation } from "../import/importReport.ts";
 import { type ColumnValues, defineRequiredColumn } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows, type Row } from "../input/row.ts";
+import { iterateValidRows, type InputRow } from "../input/inputRow.ts";
+import type { StoredUnit } from "../units/storedUnits.ts";
 import { UNIT_IDENTITY_COLUMNS } from "../units/unitColumns.ts";
 import { parseEmail } from "../values/contacts.ts";
 import { loadCurrentTemplates } from "./currentTemplates.ts";
-import {
-  createUnitFinder,
-  type FoundUnit,
-  type UnitFinder,
-} from "./unitFinder.ts";
+import { createUnitFinder, type UnitFinder } from "./unitFinder.ts";
 
 const ASSIGNMENT_COLUMNS = {
   ...UNIT_IDENTITY_COLUMNS,
@@ -26,11 +23,11 @@ const ASSIGNMENT_COLUMNS = {
   ),
 };
 
-type AssignmentRow = Row<typeof ASSIGNMENT_COLUMNS>;
+type AssignmentRow = InputRow<typeof ASSIGNMENT_COLUMNS>;
 
 interface Assignment {
   row: AssignmentRow;
-  unit: FoundUnit;
+  unit: StoredUnit;
   inspector: typeof staffMembers.$inferSelect;
 }
 
@@ -112,7 +109,7 @@ function resolveUnit(
   values: ColumnValues<typeof ASSIGNMENT_COLUMNS>,
   findUnits: UnitFinder,
   duplicates: DuplicateDetector,
-): FoundUnit | null {
+): StoredUnit | null {
   const column = values.id ? "id" : "unitNumber";
   const foundUnits = findUnits(values);
   const [unit] = foundUnits;

@@ -17,7 +17,7 @@ import {
   defineRequiredColumn,
 } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows, type Row } from "../input/row.ts";
+import { iterateValidRows, type InputRow } from "../input/inputRow.ts";
 import { unitTypeVocabulary } from "../values/keywords.ts";
 import { type Cell, foldText, parseList, parseText } from "../values/text.ts";
 import { loadCurrentTemplates } from "./currentTemplates.ts";
@@ -63,7 +63,7 @@ export async function importChecklists(job: ImportJob): Promise<void> {
 
 /** Ids are positions: an inspection keeps its version, so they need not match between versions. */
 function buildChecklists(
-  rows: Row<typeof CHECKLIST_COLUMNS>[],
+  rows: InputRow<typeof CHECKLIST_COLUMNS>[],
 ): Map<UnitType, TemplateSection[]> {
   const sectionsByUnitType = new Map<UnitType, TemplateSection[]>();
   const duplicates = new DuplicateDetector();

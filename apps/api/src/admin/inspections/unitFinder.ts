@@ -1,6 +1,6 @@
-import { complexes, type QueryExecutor, units } from "@novosel/database";
-import { eq } from "drizzle-orm";
+import type { QueryExecutor } from "@novosel/database";
 import type { ColumnValues } from "../input/columns.ts";
+import { loadStoredUnits, type StoredUnit } from "../units/storedUnits.ts";
 import type { UNIT_IDENTITY_COLUMNS } from "../units/unitColumns.ts";
 import {
   buildIdSourceKey,
@@ -10,15 +10,14 @@ import {
 
 type UnitIdentity = ColumnValues<typeof UNIT_IDENTITY_COLUMNS>;
 
-export type FoundUnit = Awaited<ReturnType<typeof loadUnits>>[number];
-export type UnitFinder = (identity: UnitIdentity) => FoundUnit[];
+export type UnitFinder = (identity: UnitIdentity) => StoredUnit[];
 
 /** The finder searches all units: those that are handed over are usually sold or unlisted. */
 export async function createUnitFinder(
   database: QueryExecutor,
 ): Promise<UnitFinder> {
-  const unitsByKey = new Map<string, FoundUnit[]>();
-  for (const unit of await loadUnits(database)) {
+  const unitsByKey = new Map<string, StoredUnit[]>();
+  for (const unit of await loadStoredUnits(database)) {
     const { complexKey, unitNumber } = normalizePosition(unit);
     const keys = [buildIdSourceKey(unit.id), unit.sourceKey];
     if (unitNumber) keys.push(buildNumberKey(complexKey, unitNumber));
@@ -40,20 +39,4 @@ export async function createUnitFinder(
 
 function buildNumberKey(complexKey?: string, unitNumber?: string): string {
   return JSON.stringify([complexKey, unitNumber]);
-}
-
-function loadUnits(database: QueryExecutor) {
-  return database
-    .select({
-      id: units.id,
-      sourceKey: units.sourceKey,
-      complex: complexes.name,
-      building: units.building,
-      section: units.section,
-      type: units.type,
-      unitNumber: units.unitNumber,
-      planMediaId: units.planMediaId,
-    })
-    .from(units)
-    .innerJoin(complexes, eq(complexes.id, units.complexId));
 }

@@ -81,3 +81,21 @@ it("writes nothing when an email is repeated", async () => {
   ]);
   expect(await admin.database.$count(teams)).toBe(0);
 });
+
+it("does not take a dash in the active column for yes", async () => {
+  const report = await importStaff(`${HEADER},active`, `${INSPECTOR},-`);
+
+  expect(report.problems).toMatchObject([{ line: 2, column: "active" }]);
+});
+
+it("warns about a team without a head, as a misspelt name creates", async () => {
+  const report = await importStaff(
+    HEADER,
+    INSPECTOR,
+    "Ольга,olga@example.com,head,Севр",
+  );
+
+  expect(report.warnings).toEqual([
+    expect.stringContaining('"Север" has no active head'),
+  ]);
+});

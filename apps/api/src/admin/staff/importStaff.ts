@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { staffMembers, teams, type Transaction } from "@novosel/database";
+import { eq, sql } from "drizzle-orm";
 import { getChangeKind } from "../import/changeKind.ts";
 import {
   type ImportJob,
@@ -12,7 +13,7 @@ import {
   replaceBlank,
 } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows } from "../input/row.ts";
+import { iterateValidRows } from "../input/inputRow.ts";
 import { loadTeamIdsByName, TEAM_COLUMN } from "../teams/teamDirectory.ts";
 import { parseEmail, parsePhone } from "../values/contacts.ts";
 import { parseBoolean, staffRoleVocabulary } from "../values/keywords.ts";
@@ -50,6 +51,12 @@ export async function importStaff(job: ImportJob): Promise<void> {
     for (const [row, input] of iterateValidRows(rows)) {
       if (duplicates.rejectDuplicate(row, "email", input.email)) continue;
 
+      // A blank cell or "-" may mean "no", and guessing "yes" would keep a former employee's access.
+      if (input.active === null) {
+        row.reject("active", "expected yes or no");
+        continue;
+      }
+
       const stored = staffByEmail.get(input.email);
       const values = {
         name: input.name,
@@ -57,7 +64,7 @@ export async function importStaff(job: ImportJob): Promise<void> {
         role: input.role,
         teamId: await ensureTeam(transaction, teamIds, input.team),
         phone: replaceBlank(input.phone, ""),
-        active: input.active ?? undefined,
+        active: input.active,
       };
       const changeKind = getChangeKind(stored, values);
       report.counts[changeKind]++;
@@ -73,7 +80,27 @@ export async function importStaff(job: ImportJob): Promise<void> {
         if (warning) report.addWarning(warning);
       }
     }
+
+    for (const name of await listTeamsWithoutHead(transaction)) {
+      report.addWarning(
+        `Team ${JSON.stringify(name)} has no active head, so nobody sees its rewards: check the spelling of its name`,
+      );
+    }
   });
+}
+
+/** A misspelt team name creates such a team. */
+async function listTeamsWithoutHead(
+  transaction: Transaction,
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ name: teams.name })
+    .from(teams)
+    .innerJoin(staffMembers, eq(staffMembers.teamId, teams.id))
+    .where(eq(staffMembers.active, true))
+    .groupBy(teams.id)
+    .having(sql`not bool_or(${eq(staffMembers.role, "head")})`);
+  return rows.map(({ name }) => name);
 }
 
 async function ensureTeam(

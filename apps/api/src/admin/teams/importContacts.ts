@@ -12,7 +12,7 @@ import {
   defineRequiredColumn,
 } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows } from "../input/row.ts";
+import { iterateValidRows } from "../input/inputRow.ts";
 import { parseEmail, parsePhone } from "../values/contacts.ts";
 import { foldText, parseText } from "../values/text.ts";
 import {
@@ -21,7 +21,7 @@ import {
   UNKNOWN_TEAM_MESSAGE,
 } from "./teamDirectory.ts";
 
-type Contact = typeof managementContacts.$inferSelect;
+type ContactRow = typeof managementContacts.$inferSelect;
 
 const CONTACT_COLUMNS = {
   team: TEAM_COLUMN,
@@ -42,7 +42,7 @@ export async function importContacts(job: ImportJob): Promise<void> {
   await runImportTransaction(job, async (transaction) => {
     const teamIds = await loadTeamIdsByName(transaction);
     const duplicates = new DuplicateDetector();
-    const contactsByTeamId = new Map<string, Contact[]>();
+    const contactsByTeamId = new Map<string, ContactRow[]>();
 
     for (const [row, { team, title, phone, email }] of iterateValidRows(rows)) {
       const teamId = teamIds.get(foldText(team));
@@ -72,7 +72,7 @@ export async function importContacts(job: ImportJob): Promise<void> {
 async function replaceContacts(
   transaction: Transaction,
   teamId: string,
-  contacts: Contact[],
+  contacts: ContactRow[],
   counts: Counts,
 ): Promise<void> {
   const storedContacts = await transaction

@@ -14,7 +14,7 @@ import {
   ROUBLE_UNITS,
 } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows } from "../input/row.ts";
+import { iterateValidRows } from "../input/inputRow.ts";
 import { parseExactRoubles } from "../values/numbers.ts";
 import { parseMonth } from "../values/periods.ts";
 import { type Cell, foldText } from "../values/text.ts";

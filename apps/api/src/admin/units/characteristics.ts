@@ -6,7 +6,7 @@ import {
   defineOptionalColumn,
   ROUBLE_UNITS,
 } from "../input/columns.ts";
-import { booleanVocabulary } from "../values/keywords.ts";
+import { findBoolean } from "../values/keywords.ts";
 import { parseArea, parseRoubles } from "../values/numbers.ts";
 import { type Cell, parseList, parseText } from "../values/text.ts";
 import { InvalidValueError } from "../errors.ts";
@@ -112,7 +112,7 @@ function formatHeight(cell: Cell): string {
 }
 
 function formatPresence(cell: Cell): string {
-  const keyword = booleanVocabulary.find(cell);
-  if (keyword === undefined) return parseText(cell);
-  return keyword === "yes" ? "Есть" : "Нет";
+  const isPresent = findBoolean(cell);
+  if (isPresent === undefined) return parseText(cell);
+  return isPresent ? "Есть" : "Нет";
 }

@@ -110,6 +110,9 @@ it.each([
   ["a blank status", { status: "" }, "status"],
   ["an available unit without a price", { price: "" }, "price"],
   ["a price in millions", { price: "12.9" }, "price"],
+  ["a price in thousands", { price: "12 900" }, "price"],
+  ["a price per square metre", { price: "227 000" }, "price"],
+  ["a building that Excel saved as a date", { building: "01.фев" }, "building"],
 ])("rejects %s", async (_description, row, column) => {
   const report = await importUnits([{}, row]);
 
@@ -120,6 +123,14 @@ it("does not take a price per square metre for the price", async () => {
   const report = await importUnits([{ price: undefined, "price m2": 250_000 }]);
 
   expect(report.error).toContain('Missing column "price"');
+});
+
+it("does not take a row counter for the unit's number", async () => {
+  const report = await importUnits([
+    { number: undefined, "№": 1, Квартира: 214 },
+  ]);
+
+  expect(report.error).toContain("Ambiguous header");
 });
 
 it("keeps the last price of a sold unit that is listed without one", async () => {

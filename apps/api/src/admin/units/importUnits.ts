@@ -3,18 +3,19 @@ import { type ImportJob, runImportTransaction } from "../import/importJob.ts";
 import { formatLocation, type ImportReport } from "../import/importReport.ts";
 import { getFileFormat } from "../input/inputFile.ts";
 import { readTable } from "../input/table.ts";
+import type { FeedOptions } from "./feedComplexes.ts";
 import { UNIT_COLUMNS } from "./unitColumns.ts";
 import {
   planUnitImport,
-  type UnitPlan,
-  type UnitPlanOptions,
-} from "./unitPlan.ts";
+  type UnitImportPlan,
+  type UnitImportOptions,
+} from "./unitImportPlan.ts";
 import { buildUnitRecords } from "./unitRecords.ts";
 import { writeUnits } from "./writeUnits.ts";
 import { readYandexFeed } from "./yandexFeed.ts";
 
 export async function importUnits(
-  job: ImportJob<UnitPlanOptions & ImageOptions>,
+  job: ImportJob<UnitImportOptions & FeedOptions & ImageOptions>,
 ): Promise<void> {
   const { database, filePath, options, report } = job;
   const rows =
@@ -41,7 +42,10 @@ export async function importUnits(
   });
 }
 
-function addPlanWarnings({ matches }: UnitPlan, report: ImportReport): void {
+function addPlanWarnings(
+  { matches }: UnitImportPlan,
+  report: ImportReport,
+): void {
   const records = matches.map(({ record }) => record);
 
   const hasStatuses = records.some(({ values }) => values.status);

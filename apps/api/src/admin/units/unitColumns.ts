@@ -7,7 +7,7 @@ import {
   defineRequiredColumn,
   ROUBLE_UNITS,
 } from "../input/columns.ts";
-import type { Row } from "../input/row.ts";
+import type { InputRow } from "../input/inputRow.ts";
 import { parsePhone } from "../values/contacts.ts";
 import {
   unitStatusVocabulary,
@@ -44,8 +44,9 @@ export const UNIT_IDENTITY_COLUMNS = {
     "section, секция, подъезд, номер секции, № секции",
     parseSection,
   ),
+  // "№" may be a row counter. Knowing the other headers makes such a file ambiguous, not misread.
   unitNumber: defineOptionalColumn(
-    "number, unit number, unit, apartment number, №, #, номер, номер квартиры, № квартиры, № кв, номер помещения, № помещения",
+    "number, unit number, unit, apartment number, №, #, номер, номер квартиры, № квартиры, № кв, номер помещения, № помещения, apartment, квартира, кв, помещение",
     parseUnitNumber,
   ),
   type: defineOptionalColumn(
@@ -108,4 +109,4 @@ export const UNIT_COLUMNS = {
   ...CHARACTERISTIC_COLUMNS,
 };
 
-export type UnitRow = Row<typeof UNIT_COLUMNS>;
+export type UnitRow = InputRow<typeof UNIT_COLUMNS>;

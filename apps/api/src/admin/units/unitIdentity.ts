@@ -11,7 +11,7 @@ export interface UnitPosition {
   unitNumber: string;
 }
 
-interface PositionValues {
+export interface PositionValues {
   complex?: string;
   building?: string | null;
   section?: string | null;

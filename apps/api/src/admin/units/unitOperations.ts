@@ -7,10 +7,7 @@ import {
 import type { UnitStatus } from "@novosel/domain";
 import { isUUID } from "class-validator";
 import { eq, type SQL } from "drizzle-orm";
-import {
-  buildComplexKey,
-  loadComplexesByKey,
-} from "../complexes/complexDirectory.ts";
+import { getComplex } from "../complexes/complexDirectory.ts";
 import { runExclusiveTransaction } from "../database.ts";
 import { CommandError } from "../errors.ts";
 import { buildIdSourceKey } from "./unitIdentity.ts";
@@ -25,14 +22,10 @@ export const UNIT_POSITION_SELECTION = {
 };
 
 export async function listUnits(database: Database, complexName?: string) {
-  let condition: SQL | undefined;
-  if (complexName !== undefined) {
-    const complexesByKey = await loadComplexesByKey(database);
-    const complex = complexesByKey.get(buildComplexKey(complexName));
-    if (!complex)
-      throw new CommandError(`No complex is named "${complexName}"`);
-    condition = eq(units.complexId, complex.id);
-  }
+  const complex =
+    complexName === undefined
+      ? undefined
+      : await getComplex(database, complexName);
   return database
     .select({
       id: units.id,
@@ -46,7 +39,7 @@ export async function listUnits(database: Database, complexName?: string) {
     })
     .from(units)
     .innerJoin(complexes, eq(complexes.id, units.complexId))
-    .where(condition)
+    .where(complex && eq(units.complexId, complex.id))
     .orderBy(
       complexes.name,
       units.building,

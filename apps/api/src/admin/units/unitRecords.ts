@@ -2,12 +2,14 @@ import type { UnitType } from "@novosel/domain";
 import { buildComplexKey } from "../complexes/complexDirectory.ts";
 import type { ColumnValues } from "../input/columns.ts";
 import { DuplicateDetector } from "../input/duplicateDetector.ts";
-import { iterateValidRows } from "../input/row.ts";
+import { iterateValidRows } from "../input/inputRow.ts";
 import type { UNIT_COLUMNS, UnitRow } from "./unitColumns.ts";
 import { buildIdSourceKey, buildPositionSourceKey } from "./unitIdentity.ts";
 
 /** A lower price is a placeholder, or is given in thousands or millions. */
 const MIN_PRICE = 10_000;
+/** Catches "12 900" in thousands, which passes MIN_PRICE, and most prices per square metre. */
+const MIN_PRICE_PER_M2 = 5000;
 
 type UnitValues = ColumnValues<typeof UNIT_COLUMNS>;
 
@@ -58,12 +60,16 @@ function validateValues(row: UnitRow, values: UnitValues): void {
   if (values.status === null) row.reject("status", "a value is required");
 
   const isForSale = (values.status ?? "available") === "available";
+  const minPrice = Math.max(
+    MIN_PRICE,
+    Math.round(MIN_PRICE_PER_M2 * values.areaM2),
+  );
   if (!values.price && isForSale) {
     row.reject("price", "an available unit needs a price");
-  } else if (values.price && values.price < MIN_PRICE) {
+  } else if (values.price && values.price < minPrice) {
     row.reject(
       "price",
-      `expected the total price, at least ${MIN_PRICE} roubles, and not thousands or millions`,
+      `expected the total price, at least ${minPrice} roubles for this area, and not thousands, millions or the price per square metre`,
     );
   }
 }

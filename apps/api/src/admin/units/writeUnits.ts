@@ -1,13 +1,14 @@
-import { randomUUID } from "node:crypto";
-import { complexes, type Transaction, units } from "@novosel/database";
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { type Transaction, units } from "@novosel/database";
+import { getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import type { StoredComplex } from "../complexes/complexDirectory.ts";
+import { isAnyId } from "../../infra/database/isAnyId.ts";
 import type { ImportedImages } from "../images/importedImages.ts";
 import { getChangeKind } from "../import/changeKind.ts";
 import type { ImportJob } from "../import/importJob.ts";
 import { collectCharacteristics } from "./characteristics.ts";
-import type { StoredUnit, UnitPlan, UnitPlanOptions } from "./unitPlan.ts";
+import { saveComplex } from "./saveComplex.ts";
+import type { StoredUnit } from "./storedUnits.ts";
+import type { UnitImportPlan, UnitImportOptions } from "./unitImportPlan.ts";
 import type { UnitRecord } from "./unitRecords.ts";
 
 /** PostgreSQL accepts 65,535 parameters per statement. */
@@ -17,8 +18,8 @@ type NewUnit = typeof units.$inferInsert;
 
 export async function writeUnits(
   transaction: Transaction,
-  job: ImportJob<UnitPlanOptions>,
-  plan: UnitPlan,
+  job: ImportJob<UnitImportOptions>,
+  plan: UnitImportPlan,
   images: ImportedImages,
 ): Promise<void> {
   const { sourceName } = job.options;
@@ -51,29 +52,40 @@ export async function writeUnits(
     await transaction
       .update(units)
       .set({ isListed: false, updatedAt })
-      .where(sql`${units.id} = any(${sql.param(plan.unitIdsToUnlist)})`);
+      .where(isAnyId(units.id, plan.unitIdsToUnlist));
   }
 }
 
+/** A column that the file lacks (undefined) leaves its field as stored; a blank cell (null) clears it. */
 function buildUnitValues(
   { values, type, sourceKey }: UnitRecord,
   stored: StoredUnit | undefined,
   images: ImportedImages,
 ) {
+  const {
+    rooms = stored?.rooms,
+    floor = stored && { floor: stored.floor, floorCount: null },
+    floorCount = floor?.floorCount ?? stored?.buildingFloorCount,
+    building = stored?.building,
+    section = stored?.section,
+    unitNumber = stored?.unitNumber,
+    completionQuarter = stored?.completionQuarter,
+  } = values;
   // 0 rooms means a studio, which a parking space or a shop is not.
   const canBeStudio = type === "apartment" || type === "hotel";
   return {
     sourceKey,
     type,
-    rooms: (canBeStudio ? values.rooms : values.rooms || null) ?? null,
+    rooms: (canBeStudio ? rooms : rooms || null) ?? null,
     areaM2: values.areaM2,
-    floor: values.floor?.floor ?? null,
-    buildingFloorCount: values.floorCount || values.floor?.floorCount || null,
-    building: values.building ?? "",
-    section: values.section ?? "",
-    unitNumber: values.unitNumber ?? null,
+    floor: floor?.floor ?? null,
+    buildingFloorCount: floorCount || floor?.floorCount || null,
+    building: building ?? "",
+    section: section ?? "",
+    unitNumber: unitNumber ?? null,
     price: values.price || (stored?.price ?? 0),
-    completionQuarter: values.completionQuarter ?? null,
+    completionQuarter: completionQuarter ?? null,
+    // Always replaced, so that deleting a column withdraws it: a discount must not outlive its column.
     characteristics: collectCharacteristics(values),
     planMediaId: images.resolveImage(values.plan, stored?.planMediaId ?? null),
     photoMediaIds: images.resolveImages(
@@ -84,40 +96,6 @@ function buildUnitValues(
     status: values.status ?? stored?.status ?? "available",
     isListed: true,
   };
-}
-
-/** Creates the record's complex, or fills its blank fields: values from import-complexes take precedence. */
-async function saveComplex(
-  transaction: Transaction,
-  { values, complexKey }: UnitRecord,
-  complexesByKey: Map<string, StoredComplex>,
-): Promise<StoredComplex> {
-  const stored = complexesByKey.get(complexKey);
-  const details = {
-    district: stored?.district || (values.district ?? ""),
-    address: stored?.address || (values.address ?? ""),
-    salesPhone: stored?.salesPhone ?? values.salesPhone ?? null,
-  };
-  if (stored && getChangeKind(stored, details) === "unchanged") return stored;
-
-  const complex = {
-    id: randomUUID(),
-    name: values.complex,
-    nameKey: complexKey,
-    description: "",
-    photoMediaIds: [],
-    ...stored,
-    ...details,
-    updatedAt: new Date(),
-  };
-  await (stored
-    ? transaction
-        .update(complexes)
-        .set(complex)
-        .where(eq(complexes.id, stored.id))
-    : transaction.insert(complexes).values(complex));
-  complexesByKey.set(complexKey, complex);
-  return complex;
 }
 
 async function upsertUnits(

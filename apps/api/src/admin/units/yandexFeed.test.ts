@@ -62,6 +62,21 @@ it.each([
     { price: 11_360_000 },
   ],
   [
+    "a price per square metre with kopecks",
+    { price: "<value>227112.68</value><unit>кв. м</unit>" },
+    { price: 12_900_000 },
+  ],
+  [
+    "a sold unit with a currency and no price",
+    { price: "<value/><currency>RUB</currency>", status: "SOLD" },
+    { status: "sold" },
+  ],
+  [
+    "a balcony marked with a plus",
+    { balcony: "+" },
+    { characteristics: [{ value: "Есть" }] },
+  ],
+  [
     "a discount",
     { discount: "<final-price>14000000</final-price>" },
     { price: 15_400_000, characteristics: [{ label: "Цена со скидкой" }] },
@@ -97,22 +112,6 @@ it("matches elements by their local names", async () => {
     .replace(">", ' xmlns:y="urn:realty">');
 
   expect(await importFeed(xml)).toMatchObject({ created: 1 });
-});
-
-it("puts offers with one yandex-building-id into one complex", async () => {
-  const names = [undefined, "Речной квартал", "Речной кв-л"];
-
-  const report = await importFeed(
-    buildFeed(
-      ...names.map((name) => ({
-        "building-name": name,
-        "yandex-building-id": 55,
-      })),
-    ),
-  );
-
-  expect(report.created).toBe(3);
-  expect(await admin.database.$count(complexes)).toBe(1);
 });
 
 it.each([

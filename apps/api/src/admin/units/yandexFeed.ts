@@ -1,21 +1,28 @@
 import { COMMON_HTML, EntityDecoder } from "@nodable/entities";
 import { type X2jOptions, XMLParser } from "fast-xml-parser";
 import { SyntaxValidator } from "fast-xml-validator";
-import { CommandError, getErrorMessage } from "../errors.ts";
+import { getErrorMessage } from "../../infra/getErrorMessage.ts";
+import { CommandError } from "../errors.ts";
 import type { ImportJob } from "../import/importJob.ts";
 import { readTextFile } from "../input/inputFile.ts";
 import {
   findElements,
-  findText,
   getAttribute,
   getText,
   type XmlElement,
 } from "../input/xmlElement.ts";
+import {
+  FeedComplexes,
+  type FeedOptions,
+  getComplexId,
+} from "./feedComplexes.ts";
 import type { UnitRow } from "./unitColumns.ts";
 import { convertOffer, type Offer } from "./yandexOffer.ts";
 
 /** Reads a Yandex Realty feed as the rows of a price list. */
-export async function readYandexFeed(job: ImportJob): Promise<UnitRow[]> {
+export async function readYandexFeed(
+  job: ImportJob<FeedOptions>,
+): Promise<UnitRow[]> {
   const xml = await readTextFile(job.filePath, job.options.encoding);
   if (xml.trim() === "") return [];
   const rawOffers = splitOffers(xml);
@@ -23,9 +30,16 @@ export async function readYandexFeed(job: ImportJob): Promise<UnitRow[]> {
   // One offer at a time: the tree of a whole feed takes ten times the memory of its text.
   const offerParser = createParser({ stopNodes: ["description"] });
   const getLine = createLineCounter(xml);
-  const complexNames = new Map<string, string>();
-  const unnamedOffers: Offer[] = [];
-  const rows: (UnitRow | null)[] = [];
+  const complexes = new FeedComplexes(job.options.complexName);
+  const unnamedOffers: Omit<Offer, "complexName">[] = [];
+  const rows: UnitRow[] = [];
+
+  function addOffer(offer: Offer): void {
+    const row = convertOffer(offer, job.report);
+    if (row === null) return;
+    complexes.assertUniqueName(offer);
+    rows.push(row);
+  }
 
   for (const [index, rawOffer] of rawOffers.entries()) {
     const element = offerParser.parse(getText(rawOffer)) as XmlElement;
@@ -33,17 +47,17 @@ export async function readYandexFeed(job: ImportJob): Promise<UnitRow[]> {
       line: getLine(getStartIndex(rawOffer)),
       offer: getAttribute(rawOffer, "internal-id"),
     };
-    const complexName = resolveComplexName(element, complexNames);
-    const offer = { element, location, complexName };
-    if (complexName === "" && getComplexId(element)) unnamedOffers.push(offer);
-    else rows.push(convertOffer(offer, job.report));
+    const complexName = complexes.resolveName(element);
+    // A later offer with the same id may have the name.
+    if (complexName === "" && getComplexId(element))
+      unnamedOffers.push({ element, location });
+    else addOffer({ element, location, complexName });
     job.reportProgress("Offers", index + 1, rawOffers.length);
   }
   for (const offer of unnamedOffers) {
-    const complexName = resolveComplexName(offer.element, complexNames);
-    rows.push(convertOffer({ ...offer, complexName }, job.report));
+    addOffer({ ...offer, complexName: complexes.resolveName(offer.element) });
   }
-  return rows.filter((row) => row !== null);
+  return rows;
 }
 
 /** Returns the offer elements, each with its unparsed content as its text. */
@@ -106,20 +120,4 @@ function createLineCounter(text: string): (index: number) => number {
     }
     return line;
   };
-}
-
-/** Offers with one yandex-building-id are one complex, under the first name that the feed gives it. */
-function resolveComplexName(
-  element: XmlElement,
-  namesById: Map<string, string>,
-): string {
-  const id = getComplexId(element);
-  const name = namesById.get(id) ?? findText(element, "building-name");
-  if (id && name) namesById.set(id, name);
-  return name;
-}
-
-/** Returns "" when the id is absent or the placeholder 0. */
-function getComplexId(element: XmlElement): string {
-  return findText(element, "yandex-building-id").replace(/^0+/, "");
 }

@@ -1,6 +1,6 @@
 import type { UnitType } from "@novosel/domain";
 import type { ImportReport, Location } from "../import/importReport.ts";
-import { type Field, Row } from "../input/row.ts";
+import { type Field, InputRow } from "../input/inputRow.ts";
 import {
   findElements,
   findText,
@@ -9,8 +9,8 @@ import {
   type XmlElement,
 } from "../input/xmlElement.ts";
 import { isPhone } from "../values/contacts.ts";
-import { booleanVocabulary, unitTypeVocabulary } from "../values/keywords.ts";
-import { isSquareMetreUnit } from "../values/numbers.ts";
+import { findBoolean, unitTypeVocabulary } from "../values/keywords.ts";
+import { isSquareMetreUnit, parseExactRoubles } from "../values/numbers.ts";
 import { normalizeKeyword } from "../values/text.ts";
 import { UNIT_COLUMNS, type UnitRow } from "./unitColumns.ts";
 
@@ -50,9 +50,9 @@ export function convertOffer(
     report.skippedRows.push({ ...location, reason });
     return null;
   }
-  const row = new Row(location, UNIT_COLUMNS, readFields(offer), report);
+  const row = new InputRow(location, UNIT_COLUMNS, readFields(offer), report);
   Object.assign(row.parsedValues, readImageReferences(element));
-  applyPriceUnit(row, findText(element, "price/unit"));
+  applyPriceUnit(row, element);
   return row;
 }
 
@@ -78,9 +78,9 @@ function findUnitType(element: XmlElement): UnitType | undefined {
 }
 
 function readFields({ element, location, complexName }: Offer) {
-  const read = (path: string) => findText(element, path);
+  const readText = (path: string) => findText(element, path);
   const fields: Partial<Record<ColumnKey, Field>> = {};
-  function setField(key: ColumnKey, header: string, cell = read(header)) {
+  function setField(key: ColumnKey, header: string, cell = readText(header)) {
     fields[key] = { header, cell: cell.trim() };
   }
 
@@ -90,50 +90,51 @@ function readFields({ element, location, complexName }: Offer) {
   setField("id", "internal-id", location.offer ?? "");
   setField("complex", "building-name", complexName);
   setField("type", "category", findUnitType(element));
+  const amount = readText("price/value");
   setField(
     "price",
     "price",
-    `${read("price/value")} ${read("price/currency")}`,
+    amount && `${amount} ${readText("price/currency")}`,
   );
-  setField("areaM2", "area", `${read("area/value")} ${read("area/unit")}`);
+  setField(
+    "areaM2",
+    "area",
+    `${readText("area/value")} ${readText("area/unit")}`,
+  );
   setField(
     "district",
     "location/district",
-    read("location/sub-locality-name") || read("location/district"),
+    readText("location/sub-locality-name") || readText("location/district"),
   );
 
-  const isStudio =
-    read("studio") === "+" || booleanVocabulary.find(read("studio")) === "yes";
-  setField("rooms", "rooms", isStudio ? "0" : read("rooms"));
+  const isStudio = findBoolean(readText("studio"));
+  setField("rooms", "rooms", isStudio ? "0" : readText("rooms"));
 
-  const [building = "", section = ""] = read("building-section").split(
+  const [building = "", section = ""] = readText("building-section").split(
     /,? *(?:секция|подъезд|section)/i,
   );
   setField("building", "building-section", building);
   setField("section", "building-section", section);
 
-  const [year, quarter] = [read("built-year"), read("ready-quarter")];
-  if (year && quarter) {
-    setField(
-      "completionQuarter",
-      "built-year, ready-quarter",
-      `${year}-Q${quarter}`,
-    );
-  }
-  if (read("status")) setField("status", "status");
+  const [year, quarter] = [readText("built-year"), readText("ready-quarter")];
+  setField(
+    "completionQuarter",
+    "built-year, ready-quarter",
+    year && quarter && `${year}-Q${quarter}`,
+  );
+  if (readText("status")) setField("status", "status");
   // An unusable agent phone is no reason to refuse the unit.
-  if (isPhone(read("sales-agent/phone")))
+  if (isPhone(readText("sales-agent/phone"))) {
     setField("salesPhone", "sales-agent/phone");
+  }
   return fields;
 }
 
 /** Further unit plans and the plans of the whole floor follow the photos. */
 function readImageReferences(element: XmlElement) {
-  const [plans, floorPlans, photos]: [string[], string[], string[]] = [
-    [],
-    [],
-    [],
-  ];
+  const plans: string[] = [];
+  const floorPlans: string[] = [];
+  const photos: string[] = [];
   for (const image of findElements(element, "image").filter(getText)) {
     const tag = normalizeKeyword(getAttribute(image, "tag"));
     if (tag === "plan") plans.push(getText(image));
@@ -147,7 +148,8 @@ function readImageReferences(element: XmlElement) {
 }
 
 /** With price/unit, price/value is per square metre. */
-function applyPriceUnit(row: UnitRow, priceUnit: string): void {
+function applyPriceUnit(row: UnitRow, element: XmlElement): void {
+  const priceUnit = findText(element, "price/unit");
   const { price, areaM2 } = row.parsedValues;
   if (priceUnit === "") return;
   if (!isSquareMetreUnit(priceUnit)) {
@@ -156,8 +158,12 @@ function applyPriceUnit(row: UnitRow, priceUnit: string): void {
       'expected "кв. м"',
     );
   } else if (price && areaM2 !== undefined) {
+    // The parsed price is rounded, and the area would multiply that error.
+    const kopecksPerM2 = Math.round(
+      parseExactRoubles(findText(element, "price/value")) * 100,
+    );
     row.parsedValues.price = Math.round(
-      (price * Math.round(areaM2 * 100)) / 100,
+      (kopecksPerM2 * Math.round(areaM2 * 100)) / 10_000,
     );
   }
 }

@@ -56,11 +56,21 @@ export const staffRoleVocabulary = new Vocabulary<StaffRole>({
   head: "inspection head, руководитель, руководитель группы, начальник",
 });
 
-export const booleanVocabulary = new Vocabulary({
+const booleanVocabulary = new Vocabulary({
   yes: "true, 1, да, истина, есть",
   no: "false, 0, нет, ложь",
 });
 
+/** "-" is not the opposite of "+": it is a blank cell, which never reaches a parser. */
+export function findBoolean(cell: Cell): boolean | undefined {
+  const keyword = cell === "+" ? "yes" : booleanVocabulary.find(cell);
+  return keyword && keyword === "yes";
+}
+
 export function parseBoolean(cell: Cell): boolean {
-  return cell === "+" || booleanVocabulary.parse(cell) === "yes";
+  const value = findBoolean(cell);
+  if (value === undefined) {
+    throw new InvalidValueError("expected yes or no, in English or Russian");
+  }
+  return value;
 }

@@ -26,12 +26,17 @@ describe("parseCompletionQuarter", () => {
     expect(parseCompletionQuarter("Сдан")).toBeNull();
   });
 
-  it.each(["2027-Q5", "2027", "3/2027", "01/07/2027", "Q3", "3-4 кв. 2027"])(
-    "rejects %j",
-    (cell) => {
-      expect(() => parseCompletionQuarter(cell)).toThrow("expected a quarter");
-    },
-  );
+  it.each([
+    "2027-Q5",
+    "2027",
+    "3/2027",
+    "01/07/2027",
+    "Q3",
+    "3-4 кв. 2027",
+    "I-II кв. 2027",
+  ])("rejects %j", (cell) => {
+    expect(() => parseCompletionQuarter(cell)).toThrow("expected a quarter");
+  });
 });
 
 describe("parseMonth", () => {

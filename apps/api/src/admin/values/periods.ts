@@ -25,6 +25,9 @@ const QUARTER_PATTERNS = [
   `${QUARTER_WORD}${QUARTER}${YEAR}`,
 ].map((pattern) => new RegExp(`^${pattern}$`));
 
+/** Without its separator, "I-II" would read as "III". */
+const ROMAN_RANGE = /\bi+[^\p{L}\p{N}]+[iv]+\b/iu;
+
 /** Formats such as "1/2/2027" are absent because their order of day and month is ambiguous. */
 const DATE_FORMATS = ["yyyy-MM-dd", "d.M.yyyy"];
 /** "3.2027" is a month in a month column, but may be a quarter in a quarter column. */
@@ -38,6 +41,10 @@ export function parseCompletionQuarter(cell: Cell): string | null {
   const keyword = normalizeKeyword(formatCell(cell));
   if (COMPLETED_KEYWORDS.includes(keyword)) return null;
 
+  if (ROMAN_RANGE.test(formatCell(cell))) {
+    throw new InvalidValueError("expected a quarter, not a range of quarters");
+  }
+
   for (const pattern of QUARTER_PATTERNS) {
     const { year, quarter } = pattern.exec(keyword)?.groups ?? {};
     if (year && quarter) {
@@ -45,7 +52,7 @@ export function parseCompletionQuarter(cell: Cell): string | null {
       return `${year.padStart(4, "20")}-Q${quarterNumber}`;
     }
   }
-  const date = parseDate(cell, DATE_FORMATS);
+  const date = parseDateCell(cell, DATE_FORMATS);
   if (date) return `${date.year}-Q${date.quarter}`;
 
   throw new InvalidValueError(
@@ -55,12 +62,12 @@ export function parseCompletionQuarter(cell: Cell): string | null {
 
 /** Returns "YYYY-MM". */
 export function parseMonth(cell: Cell): string {
-  const date = parseDate(cell, [...MONTH_FORMATS, ...DATE_FORMATS]);
+  const date = parseDateCell(cell, [...MONTH_FORMATS, ...DATE_FORMATS]);
   if (!date) throw new InvalidValueError("expected a month, such as 2027-01");
   return date.toFormat("yyyy-MM");
 }
 
-function parseDate(cell: Cell, formats: string[]): DateTime | undefined {
+function parseDateCell(cell: Cell, formats: string[]): DateTime | undefined {
   const text = foldText(formatCell(cell)).replace(/\s*(года|г\.?)$/, "");
   const dates = [
     ...formats.map((format) =>

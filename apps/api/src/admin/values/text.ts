@@ -4,6 +4,12 @@ import { InvalidValueError } from "../errors.ts";
 const MAX_TEXT_LENGTH = 300;
 const MAX_PARAGRAPHS_LENGTH = 10_000;
 
+/** Excel turns a typed "1.2" or "1-2" into a date, and saves that to CSV as "01.фев" or "2-Jan". */
+const DAY_AND_MONTH =
+  /^\d{1,2}[.-](янв|фев|мар|апр|май|июн|июл|авг|сен|окт|ноя|дек|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)$/i;
+const STORED_DATE_MESSAGE =
+  "the spreadsheet stored a date: format the column as text and enter the value again";
+
 /** Only an XLSX file has number and date cells. */
 export type Cell = string | number | Date;
 
@@ -13,11 +19,7 @@ export function formatCell(cell: Cell): string {
 
 /** Returns the text with its line breaks, and without control characters or repeated spaces. */
 export function parseParagraphs(cell: Cell): string {
-  if (cell instanceof Date) {
-    throw new InvalidValueError(
-      "the spreadsheet stored a date: format the column as text and enter the value again",
-    );
-  }
+  if (cell instanceof Date) throw new InvalidValueError(STORED_DATE_MESSAGE);
   const text = stripVTControlCharacters(String(cell))
     .normalize("NFC")
     .replace(/[^\S\n]+/g, " ")
@@ -34,7 +36,10 @@ export function parseText(cell: Cell): string {
 
 /** Parses a building, section or unit number, which exporters of numeric columns write as "14.0". */
 export function parseIdentifier(cell: Cell): string {
-  return parseText(cell).replace(/^(\d+)\.0$/, "$1");
+  const text = parseText(cell);
+  if (DAY_AND_MONTH.test(text))
+    throw new InvalidValueError(STORED_DATE_MESSAGE);
+  return text.replace(/^(\d+)\.0$/, "$1");
 }
 
 /** Splits on line breaks and "|". */

@@ -3,8 +3,8 @@ import {
   type Database,
   redactDatabaseUrl,
 } from "@novosel/database";
+import { getErrorMessage } from "../getErrorMessage.ts";
 import { StartupError } from "../startupError.ts";
-import { getErrorCode } from "./databaseErrors.ts";
 
 /** Rejects unless the database is reachable and has every migration of this release. */
 export async function verifyDatabase(
@@ -13,9 +13,9 @@ export async function verifyDatabase(
 ): Promise<void> {
   const address = redactDatabaseUrl(databaseUrl);
   const pendingCount = await countPendingMigrations(database).catch(
-    (error: Error) => {
+    (error: unknown) => {
       throw new StartupError(
-        `Cannot use the database at ${address} (${error.message || getErrorCode(error)}): check DATABASE_URL and that PostgreSQL is running`,
+        `Cannot use the database at ${address} (${getErrorMessage(error)}): check DATABASE_URL and that PostgreSQL is running`,
       );
     },
   );

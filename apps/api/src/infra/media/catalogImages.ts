@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { MAX_PHOTO_PIXELS } from "@novosel/domain";
 import sharp from "sharp";
+import { getErrorMessage } from "../getErrorMessage.ts";
 import type { MediaStorage } from "./mediaStorage.ts";
 import { buildCatalogImageKey, MEDIA_ID_LENGTH } from "./storageKeys.ts";
 
@@ -49,7 +50,7 @@ async function encodeImage(bytes: Buffer, maxSide: number): Promise<Buffer> {
       .timeout({ seconds: ENCODING_TIMEOUT_SECONDS })
       .toBuffer();
   } catch (cause) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
+    const reason = getErrorMessage(cause);
     throw new InvalidImageError(`not a usable image (${reason.trim()})`, {
       cause,
     });

@@ -106,6 +106,19 @@ describe("--skip-invalid", () => {
     },
   );
 
+  it("does not take a file of invalid rows for an empty one", async () => {
+    await importUnits([{ complex: "Other" }]);
+
+    const report = await importUnits(
+      [{ price: "?" }],
+      "--skip-invalid",
+      "--allow-bulk-unlist",
+    );
+
+    expect(report.error).toContain("no valid row");
+    expect(await getListedFlags()).toEqual([true]);
+  });
+
   it("still unlists a unit that no invalid row describes", async () => {
     await importUnits([{}, {}, {}]);
 
@@ -124,11 +137,39 @@ describe("an id that appears under another complex", () => {
     expect(report).toMatchObject({ created: 0, updated: 1 });
   });
 
+  it("unlists the dropped units of the former complex", async () => {
+    await importUnits([{ id: 7 }, { id: 8 }]);
+
+    await importUnits([{ id: 7, complex: "Renamed" }]);
+
+    expect(await getListedFlags()).toEqual([true, false]);
+  });
+
   it("is rejected when it describes a different unit", async () => {
     await importUnits([{ id: 7 }]);
 
     const report = await importUnits([{ id: 7, complex: "Other", area: 31 }]);
 
     expect(report.problems[0].message).toContain("--source-name");
+  });
+});
+
+describe("a unit that another source lists", () => {
+  it.each([
+    ["its number", {}],
+    ["its id", { id: 7, number: undefined }],
+  ])("is recognised by %s and rejected", async (_description, row) => {
+    await importUnits([row], "--source-name", "river");
+
+    const report = await importUnits([row]);
+
+    expect(report.problems[0].message).toContain('source "river"');
+  });
+
+  it("is accepted once that source has unlisted it", async () => {
+    await importUnits([{}], "--source-name", "river");
+    await importUnits([], "--source-name", "river", "--allow-bulk-unlist");
+
+    expect(await importUnits([{}])).toMatchObject({ created: 1 });
   });
 });

@@ -10,7 +10,7 @@ export interface Field {
 }
 
 /** One table row or feed offer. Parsing and `reject` add its problems to the report. */
-export class Row<Definition extends Columns> {
+export class InputRow<Definition extends Columns> {
   /** The values that could be parsed. */
   readonly parsedValues: Partial<ColumnValues<Definition>> = {};
   isValid = true;
@@ -57,8 +57,8 @@ export class Row<Definition extends Columns> {
 
 /** Yields the rows that have no problem when their turn comes. */
 export function* iterateValidRows<Definition extends Columns>(
-  rows: Row<Definition>[],
-): Generator<[Row<Definition>, ColumnValues<Definition>]> {
+  rows: InputRow<Definition>[],
+): Generator<[InputRow<Definition>, ColumnValues<Definition>]> {
   for (const row of rows) {
     const values = row.getValues();
     if (values) yield [row, values];
