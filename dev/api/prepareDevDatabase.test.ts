@@ -12,7 +12,7 @@ async function createDatabase(isMigrated: boolean) {
   return testDatabase;
 }
 
-function prepare(databaseUrl: string) {
+function prepareDatabase(databaseUrl: string) {
   return prepareDevDatabase(databaseUrl, new MemoryMediaStorage());
 }
 
@@ -20,15 +20,15 @@ it("creates and seeds a database that does not exist", async () => {
   const { url, drop } = await createDatabase(false);
   await drop();
 
-  expect(await prepare(url)).toEqual({ hasDemoData: true });
+  expect(await prepareDatabase(url)).toEqual({ hasDemoData: true });
 });
 
 it("keeps changes to the demo data on the next start", async () => {
   const { url, database } = await createDatabase(false);
-  await prepare(url);
+  await prepareDatabase(url);
   await database.update(complexes).set({ district: "Edited" });
 
-  await prepare(url);
+  await prepareDatabase(url);
 
   const districts = await database
     .selectDistinct({ district: complexes.district })
@@ -40,7 +40,7 @@ it("does not seed a database that holds other data", async () => {
   const { url, database } = await createDatabase(true);
   await insertTeam(database);
 
-  const result = await prepare(url);
+  const result = await prepareDatabase(url);
 
   expect(result).toEqual({ hasDemoData: false });
   expect(await database.$count(teams)).toBe(1);
@@ -50,7 +50,9 @@ it("does not migrate another application's database", async () => {
   const { url, database } = await createDatabase(false);
   await database.execute("create table invoices (id integer)");
 
-  await expect(prepare(url)).rejects.toThrow("another application's tables");
+  await expect(prepareDatabase(url)).rejects.toThrow(
+    "another application's tables",
+  );
 
   const { rows } = await database.execute(
     "select to_regclass('complexes') as name",
@@ -67,7 +69,9 @@ it("names an unreachable server without its password", async () => {
   onTestFinished(() => void server.close());
   const address = `127.0.0.1:${(server.address() as AddressInfo).port}/novosel`;
 
-  await expect(prepare(`postgres://user:secret@${address}`)).rejects.toThrow(
+  await expect(
+    prepareDatabase(`postgres://user:secret@${address}`),
+  ).rejects.toThrow(
     `Cannot connect to PostgreSQL at postgres://user@${address}`,
   );
 });

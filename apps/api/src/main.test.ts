@@ -5,7 +5,7 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { afterAll, expect, it, onTestFinished, vi } from "vitest";
 import { ExpiringAccessTokenService } from "./modules/authentication/accessToken.service.ts";
-import { holdInspectionLock } from "./testing/locks.ts";
+import { holdRowLock } from "./testing/locks.ts";
 import { arrangeInspection, buildRemarkUpsert } from "./testing/syncClient.ts";
 import { startTestApi, TEST_JWT_SECRET } from "./testing/testApi.ts";
 
@@ -71,7 +71,7 @@ it("finishes a request in flight before it exits on SIGTERM", async () => {
   const port = await getPort();
   const server = spawnServer({ PORT: String(port) });
   await server.waitForOutput("listening");
-  const lock = await holdInspectionLock(api.database, inspection.id);
+  const lock = await holdRowLock(api.database, "inspections", inspection.id);
   const response = fetch(`http://127.0.0.1:${port}/sync`, {
     method: "POST",
     headers: {

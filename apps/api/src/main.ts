@@ -10,7 +10,7 @@ import {
   parseMediaSettings,
 } from "./infra/configuration/settings.ts";
 import { verifyDatabase } from "./infra/database/verifyDatabase.ts";
-import { createMediaStorage } from "./infra/media/createMediaStorage.ts";
+import { openMediaStorage } from "./infra/media/openMediaStorage.ts";
 import { StartupError } from "./infra/startupError.ts";
 import { ExpiringAccessTokenService } from "./modules/authentication/accessToken.service.ts";
 
@@ -32,7 +32,7 @@ async function runServer(environment: Environment): Promise<void> {
   const application = await createApplication({
     configuration,
     database,
-    mediaStorage: createMediaStorage(mediaSettings),
+    mediaStorage: await openMediaStorage(mediaSettings),
     accessTokenService: new ExpiringAccessTokenService(jwtSecret),
     // Batches the lines of concurrent requests into one write, and flushes on exit.
     logStream: pino.destination({ sync: false }),

@@ -6,7 +6,7 @@ import {
 import { sql } from "drizzle-orm";
 import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { startDatabaseProxy } from "./testing/databaseProxy.ts";
-import { holdInspectionLock } from "./testing/locks.ts";
+import { holdRowLock } from "./testing/locks.ts";
 import {
   arrangeInspection,
   buildRemarkUpsert,
@@ -75,7 +75,11 @@ describe("after PostgreSQL restarts", () => {
     const { inspection, inspector } = await arrangeInspection(directApi);
     const phone = createDevice(api, inspector);
     const remark = buildRemarkUpsert(inspection);
-    const lock = await holdInspectionLock(directApi.database, inspection.id);
+    const lock = await holdRowLock(
+      directApi.database,
+      "inspections",
+      inspection.id,
+    );
     const interrupted = phone
       .postSync([remark])
       .then(({ statusCode }) => statusCode);

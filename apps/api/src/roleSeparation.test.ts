@@ -2,7 +2,7 @@ import { staffMembers } from "@novosel/database";
 import { buildMediaPath } from "@novosel/domain";
 import { eq } from "drizzle-orm";
 import type { FastifyInstance, InjectOptions } from "fastify";
-import { subscribe } from "node:diagnostics_channel";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { afterAll, expect, it } from "vitest";
 import { storeCatalogImage } from "./infra/media/catalogImages.ts";
 import { buildImage } from "./infra/media/testing/images.ts";
@@ -16,15 +16,19 @@ import {
 import { startTestApi, type TestCaller } from "./testing/testApi.ts";
 
 const registeredRoutes: string[] = [];
-// Fastify announces a new instance here, before any code can add a route to it.
-subscribe("fastify.initialization", (message) => {
+
+function recordRoutes(message: unknown) {
   const { fastify } = message as { fastify: FastifyInstance };
   fastify.addHook("onRoute", ({ method, url }) => {
     // Fastify derives each HEAD route from a GET route, guard included.
     if (method !== "HEAD") registeredRoutes.push(`${method} ${url}`);
   });
-});
+}
+
+// Fastify announces a new instance here, before any code can add a route to it.
+subscribe("fastify.initialization", recordRoutes);
 const api = await startTestApi();
+unsubscribe("fastify.initialization", recordRoutes);
 afterAll(api.close);
 
 const otherTeam = await arrangeInspection(api);

@@ -1,6 +1,7 @@
-import type { Database } from "@novosel/database";
+import { type Database, staffMembers } from "@novosel/database";
 import { insertStaffMember } from "@novosel/database/testing";
 import argon2 from "argon2";
+import { eq } from "drizzle-orm";
 import type { TestApplication } from "./testApi.ts";
 
 export const PASSWORD = "correct horse battery";
@@ -13,6 +14,17 @@ const passwordHash = await argon2.hash(PASSWORD, {
 
 export function insertAccount(database: Database, overrides = {}) {
   return insertStaffMember(database, { passwordHash, ...overrides });
+}
+
+export function updateStaff(
+  database: Database,
+  staff: { id: string },
+  changes: object,
+) {
+  return database
+    .update(staffMembers)
+    .set(changes)
+    .where(eq(staffMembers.id, staff.id));
 }
 
 export function signIn(

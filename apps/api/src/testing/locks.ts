@@ -1,16 +1,15 @@
 import type { Database } from "@novosel/database";
 import { vi } from "vitest";
 
-/** Holds an inspection's row lock, so that a sync request stays in flight until it is released. */
-export async function holdInspectionLock(
+/** Holds a row's lock, so that a request that needs it stays in flight until it is released. */
+export async function holdRowLock(
   { $client: pool }: Database,
-  inspectionId: string,
+  tableName: "inspections" | "staff_members",
+  id: string,
 ) {
   const client = await pool.connect();
   await client.query("begin");
-  await client.query("select from inspections where id = $1 for update", [
-    inspectionId,
-  ]);
+  await client.query(`select from ${tableName} where id = $1 for update`, [id]);
 
   async function hasBlockedQuery() {
     const { rowCount } = await pool.query(

@@ -47,14 +47,24 @@ it("does not enlarge a small photo", async () => {
   expect((await image.metadata()).width).toBe(40);
 });
 
-it("applies the EXIF orientation and removes the metadata", async () => {
+it("applies the EXIF orientation", async () => {
   const bytes = await sharp(await buildImage({ width: 40, height: 30 }))
     .withMetadata({ orientation: 6 })
     .toBuffer();
 
-  const { width, exif } = await (await storeAndOpen(bytes)).metadata();
+  const image = await storeAndOpen(bytes);
 
-  expect({ width, exif }).toEqual({ width: 30, exif: undefined });
+  expect((await image.metadata()).width).toBe(30);
+});
+
+it("removes the metadata", async () => {
+  const bytes = await sharp(await buildImage())
+    .withExif({ IFD0: { Artist: "Photographer" } })
+    .toBuffer();
+
+  const image = await storeAndOpen(bytes);
+
+  expect((await image.metadata()).exif).toBeUndefined();
 });
 
 it("rasterises an SVG on white with sharp edges", async () => {

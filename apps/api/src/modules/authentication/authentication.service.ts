@@ -24,15 +24,14 @@ export class AuthenticationService {
     const attempt = { email: toCanonicalEmail(request.email), address };
     await this.rateLimiter.admitAttempt(attempt);
 
-    const staff = await this.verifyCredentials(attempt.email, request.password);
-    if (!staff) {
+    const session = await this.startSession(attempt.email, request.password);
+    if (!session) {
       await this.rateLimiter.recordFailure(attempt);
       throw new ApiError("invalid_credentials", "Incorrect email or password");
     }
 
     await this.rateLimiter.recordSuccess(attempt);
-    const refreshToken = await this.refreshTokenService.createSession(staff.id);
-    return this.buildSession(staff, refreshToken);
+    return session;
   }
 
   async refreshSession(refreshToken: string): Promise<Session> {
@@ -46,7 +45,11 @@ export class AuthenticationService {
     return this.buildSession(rotation.staff, rotation.refreshToken);
   }
 
-  private async verifyCredentials(email: string, password: string) {
+  /** Returns null unless the credentials are those of an active staff member. */
+  private async startSession(
+    email: string,
+    password: string,
+  ): Promise<Session | null> {
     const [account] = await this.database
       .select({ staff: STAFF_COLUMNS, passwordHash: staffMembers.passwordHash })
       .from(staffMembers)
@@ -55,7 +58,16 @@ export class AuthenticationService {
       account?.passwordHash ?? null,
       password,
     );
-    return isMatch && account?.staff.active ? account.staff : null;
+    if (!isMatch || !account?.passwordHash || !account.staff.active)
+      return null;
+
+    const refreshToken = await this.refreshTokenService.createSession(
+      account.staff.id,
+      account.passwordHash,
+    );
+    return refreshToken === null
+      ? null
+      : this.buildSession(account.staff, refreshToken);
   }
 
   private buildSession(staff: Staff, refreshToken: string): Session {

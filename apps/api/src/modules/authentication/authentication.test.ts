@@ -1,9 +1,9 @@
-import { refreshTokens, staffMembers } from "@novosel/database";
+import { refreshTokens } from "@novosel/database";
 import { sessionSchema } from "@novosel/domain";
-import { eq } from "drizzle-orm";
 import { afterAll, describe, expect, it } from "vitest";
-import { insertAccount, signIn } from "../../testing/accounts.ts";
+import { insertAccount, signIn, updateStaff } from "../../testing/accounts.ts";
 import { DAY_MS, MINUTE_MS, setClock } from "../../testing/clock.ts";
+import { holdRowLock } from "../../testing/locks.ts";
 import { startTestApi } from "../../testing/testApi.ts";
 import { ExpiringAccessTokenService } from "./accessToken.service.ts";
 import { hashPassword } from "./password.ts";
@@ -17,7 +17,7 @@ async function startSession(overrides = {}) {
   return sessionSchema.parse(response.json());
 }
 
-function refresh({ refreshToken }: { refreshToken: string }) {
+function refreshSession({ refreshToken }: { refreshToken: string }) {
   return api.post(null, "/auth/refresh", { refreshToken });
 }
 
@@ -29,13 +29,6 @@ async function getStatus(
   return (await api.request(null, { url, headers })).statusCode;
 }
 
-function updateStaff(staff: { id: string }, changes: object) {
-  return database
-    .update(staffMembers)
-    .set(changes)
-    .where(eq(staffMembers.id, staff.id));
-}
-
 describe("sign-in", () => {
   it("ignores the email's case and surrounding spaces", async () => {
     const { passwordHash, ...staff } = await insertAccount(database);
@@ -45,6 +38,21 @@ describe("sign-in", () => {
     });
 
     expect(response.json().staff).toEqual(staff);
+  });
+
+  it("is refused when the password changes while it is being checked", async () => {
+    const account = await insertAccount(database);
+    const lock = await holdRowLock(database, "staff_members", account.id);
+    const response = signIn(api, account).then(({ statusCode }) => statusCode);
+    await lock.waitForBlockedQuery();
+
+    await lock.client.query(
+      "update staff_members set password_hash = 'new' where id = $1",
+      [account.id],
+    );
+    await lock.release();
+
+    expect(await response).toBe(401);
   });
 
   it("hashes passwords with argon2id", async () => {
@@ -94,7 +102,7 @@ describe("an access token", () => {
   it("loses the head's routes as soon as the role changes", async () => {
     const session = await startSession({ role: "head" });
 
-    await updateStaff(session.staff, { role: "inspector" });
+    await updateStaff(database, session.staff, { role: "inspector" });
 
     expect(await getStatus(session, "/team/staff")).toBe(403);
   });
@@ -102,34 +110,34 @@ describe("an access token", () => {
 
 describe("a refresh token", () => {
   it("gives a working access token", async () => {
-    const response = await refresh(await startSession());
+    const response = await refreshSession(await startSession());
 
     expect(await getStatus(response.json())).toBe(200);
   });
 
   it("works again after its response was lost", async () => {
     const session = await startSession();
-    await refresh(session);
+    await refreshSession(session);
 
-    const retried = await refresh(session);
+    const retried = await refreshSession(session);
 
-    expect((await refresh(retried.json())).statusCode).toBe(200);
+    expect((await refreshSession(retried.json())).statusCode).toBe(200);
   });
 
   it("stays valid when a delayed request with its predecessor arrives", async () => {
     const session = await startSession();
-    const successor = (await refresh(session)).json();
+    const successor = (await refreshSession(session)).json();
 
-    await refresh(session);
+    await refreshSession(session);
 
-    expect((await refresh(successor)).statusCode).toBe(200);
+    expect((await refreshSession(successor)).statusCode).toBe(200);
   });
 
   it("is refused once its successor has been used", async () => {
     const session = await startSession();
-    await refresh((await refresh(session)).json());
+    await refreshSession((await refreshSession(session)).json());
 
-    const response = await refresh(session);
+    const response = await refreshSession(session);
 
     expect(response.statusCode).toBe(401);
     expect(response.json().error.code).toBe("invalid_refresh_token");
@@ -143,15 +151,15 @@ describe("a refresh token", () => {
 
     setClock(Date.now() + days * DAY_MS);
 
-    expect((await refresh(session)).statusCode).toBe(expectedStatus);
+    expect((await refreshSession(session)).statusCode).toBe(expectedStatus);
   });
 
   it("is refused for a deactivated staff member", async () => {
     const session = await startSession();
 
-    await updateStaff(session.staff, { active: false });
+    await updateStaff(database, session.staff, { active: false });
 
-    expect((await refresh(session)).statusCode).toBe(401);
+    expect((await refreshSession(session)).statusCode).toBe(401);
   });
 
   it("is not stored in a usable form", async () => {
@@ -166,13 +174,13 @@ describe("a refresh token", () => {
 describe("sign-out", () => {
   it("revokes every token of the session", async () => {
     const session = await startSession();
-    const successor = (await refresh(session)).json();
+    const successor = (await refreshSession(session)).json();
 
     await api.post(null, "/auth/logout", {
       refreshToken: session.refreshToken,
     });
 
-    expect((await refresh(successor)).statusCode).toBe(401);
+    expect((await refreshSession(successor)).statusCode).toBe(401);
   });
 
   it("keeps the session on another phone", async () => {
@@ -183,6 +191,6 @@ describe("sign-out", () => {
       refreshToken: session.refreshToken,
     });
 
-    expect((await refresh(otherSession)).statusCode).toBe(200);
+    expect((await refreshSession(otherSession)).statusCode).toBe(200);
   });
 });

@@ -1,7 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import {
   type Database,
-  type QueryExecutor,
   refreshTokens,
   runTransaction,
   staffMembers,
@@ -24,17 +23,29 @@ type TokenOrigin = Pick<
 export class RefreshTokenService {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
-  /** Returns the first token of a new session. */
-  async createSession(staffId: string): Promise<string> {
-    await this.database
-      .delete(refreshTokens)
-      .where(
-        and(
-          eq(refreshTokens.staffId, staffId),
-          lt(refreshTokens.expiresAt, new Date()),
-        ),
-      );
-    return insertToken(this.database, { staffId, sessionId: randomUUID() });
+  /**
+   * Returns the first token of a new session, or null when the password has changed since it was
+   * checked against passwordHash: the change could not revoke a session that did not exist yet.
+   */
+  createSession(staffId: string, passwordHash: string): Promise<string | null> {
+    return runTransaction(this.database, async (transaction) => {
+      const [owner] = await transaction
+        .select({ passwordHash: staffMembers.passwordHash })
+        .from(staffMembers)
+        .where(eq(staffMembers.id, staffId))
+        .for("no key update");
+      if (owner?.passwordHash !== passwordHash) return null;
+
+      await transaction
+        .delete(refreshTokens)
+        .where(
+          and(
+            eq(refreshTokens.staffId, staffId),
+            lt(refreshTokens.expiresAt, new Date()),
+          ),
+        );
+      return insertToken(transaction, { staffId, sessionId: randomUUID() });
+    });
   }
 
   /**
@@ -114,9 +125,9 @@ async function renewToken(transaction: Transaction, tokenHash: string) {
   return token?.sessionId;
 }
 
-async function insertToken(executor: QueryExecutor, origin: TokenOrigin) {
+async function insertToken(transaction: Transaction, origin: TokenOrigin) {
   const token = randomBytes(32).toString("base64url");
-  await executor.insert(refreshTokens).values({
+  await transaction.insert(refreshTokens).values({
     ...origin,
     tokenHash: digestToken(token),
     expiresAt: getExpiryTime(),

@@ -134,14 +134,21 @@ describe("a photo's file", () => {
 });
 
 describe("DELETE /photos/:key", () => {
-  it("deletes the file, and succeeds again on a replay", async () => {
+  it("deletes the file", async () => {
     const { inspector, url, hasFile } = await arrangeUploadedPhoto(api);
+
+    await api.request(inspector, { method: "DELETE", url });
+
+    expect(await hasFile()).toBe(false);
+  });
+
+  it("succeeds again on a replay", async () => {
+    const { inspector, url } = await arrangeUploadedPhoto(api);
     await api.request(inspector, { method: "DELETE", url });
 
     const replay = await api.request(inspector, { method: "DELETE", url });
 
     expect(replay.statusCode).toBe(204);
-    expect(await hasFile()).toBe(false);
   });
 
   it("is refused once the inspection is completed", async () => {

@@ -6,7 +6,7 @@ import {
 } from "@novosel/domain";
 import { randomUUID } from "node:crypto";
 import { afterAll, describe, expect, it } from "vitest";
-import { holdInspectionLock } from "../../testing/locks.ts";
+import { holdRowLock } from "../../testing/locks.ts";
 import {
   arrangeInspection,
   buildItemResult,
@@ -106,7 +106,7 @@ describe("access", () => {
 
   it("rejects an edit that was waiting while a reassignment committed", async () => {
     const { inspection, head, phone } = await arrangeInspection(api);
-    const lock = await holdInspectionLock(api.database, inspection.id);
+    const lock = await holdRowLock(api.database, "inspections", inspection.id);
     const response = phone.sync(buildRemarkUpsert(inspection));
     await lock.waitForBlockedQuery();
 

@@ -1,4 +1,4 @@
-import { rewardRates, staffMembers } from "@novosel/database";
+import { rewardRates } from "@novosel/database";
 import {
   insertCompletedInspection,
   insertRemark,
@@ -6,8 +6,8 @@ import {
   insertTeam,
 } from "@novosel/database/testing";
 import { staffRewardSchema } from "@novosel/domain";
-import { eq } from "drizzle-orm";
 import { afterAll, expect, it } from "vitest";
+import { updateStaff } from "../../testing/accounts.ts";
 import { setClock } from "../../testing/clock.ts";
 import {
   arrangeInspection,
@@ -39,13 +39,6 @@ async function findReward(
   const response = await api.get(head, `/team/rewards${query}`);
   const rewards = staffRewardSchema.array().parse(response.json());
   return rewards.find((reward) => reward.staff.id === staff.id);
-}
-
-function updateStaff(staff: { id: string }, changes: object) {
-  return database
-    .update(staffMembers)
-    .set(changes)
-    .where(eq(staffMembers.id, staff.id));
 }
 
 it("pays 4,200 for 3 inspections with 12 remarks", async () => {
@@ -147,7 +140,7 @@ it("lists a deactivated employee only in the months in which they worked", async
   const { head, inspector } = await arrangeTeam();
   await insertCompletedInspection(database, inspector, IN_JUNE);
 
-  await updateStaff(inspector, { active: false });
+  await updateStaff(database, inspector, { active: false });
 
   expect((await findReward(head, inspector))?.reward).toBe(1000);
   expect(await findReward(head, inspector, "?month=2026-07")).toBeUndefined();
@@ -160,7 +153,7 @@ it("keeps completed work with the old team after a change of team", async () => 
   setClock("2026-06-10T09:00:00Z");
   await phone.sync(...buildCompletionSteps(inspection, head.id));
 
-  await updateStaff(inspector, { teamId });
+  await updateStaff(database, inspector, { teamId });
 
   expect((await findReward(head, inspector))?.completedCount).toBe(1);
   expect((await findReward(newHead, inspector))?.completedCount).toBe(0);

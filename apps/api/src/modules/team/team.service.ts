@@ -21,7 +21,7 @@ import { ApiConfiguration } from "../../infra/configuration/settings.ts";
 import { InjectDatabase } from "../../infra/database/injectDatabase.ts";
 import { isCompletedIn } from "../inspections/inspectionSummaries.ts";
 
-const NO_WORK = { completedCount: 0, remarkCount: 0 };
+const ZERO_COUNTS = { completedCount: 0, remarkCount: 0 };
 
 @Injectable()
 export class TeamService {
@@ -52,25 +52,25 @@ export class TeamService {
     month = getBusinessMonth(new Date(), this.configuration.businessTimeZone),
   ): Promise<StaffReward[]> {
     const rate = await this.findRate(teamId, month);
-    const workByStaffId = await this.sumCompletedWork(teamId, month);
+    const countsByStaffId = await this.countCompletions(teamId, month);
     const listedStaff = await this.database
       .select(STAFF_COLUMNS)
       .from(staffMembers)
       .where(
         or(
           and(eq(staffMembers.teamId, teamId), eq(staffMembers.active, true)),
-          inArray(staffMembers.id, [...workByStaffId.keys()]),
+          inArray(staffMembers.id, [...countsByStaffId.keys()]),
         ),
       );
 
     return listedStaff.sort(compareByName).map((staff) => {
-      const work = workByStaffId.get(staff.id) ?? NO_WORK;
+      const counts = countsByStaffId.get(staff.id) ?? ZERO_COUNTS;
       return {
         staff,
         month,
-        ...work,
+        ...counts,
         rate,
-        reward: calculateReward(work, rate),
+        reward: calculateReward(counts, rate),
       };
     });
   }
@@ -87,7 +87,7 @@ export class TeamService {
     return rate ?? null;
   }
 
-  private async sumCompletedWork(teamId: string, month: string) {
+  private async countCompletions(teamId: string, month: string) {
     const range = getMonthRange(month, this.configuration.businessTimeZone);
     const rows = await this.database
       .select({
@@ -98,6 +98,6 @@ export class TeamService {
       .from(inspections)
       .where(and(eq(inspections.teamId, teamId), isCompletedIn(range)))
       .groupBy(inspections.inspectorId);
-    return new Map(rows.map(({ staffId, ...work }) => [staffId, work]));
+    return new Map(rows.map(({ staffId, ...counts }) => [staffId, counts]));
   }
 }

@@ -10,7 +10,7 @@ export function describeMediaStorageContract(
   name: string,
   createStorage: () => MediaStorage | Promise<MediaStorage>,
 ) {
-  async function setUp() {
+  async function arrangeStorage() {
     return {
       storage: await createStorage(),
       key: buildRemarkPhotoKey(randomUUID()),
@@ -19,7 +19,7 @@ export function describeMediaStorageContract(
 
   describe(`${name} as a MediaStorage`, () => {
     it("reads the bytes that were written", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
 
       await storage.write(key, BYTES);
 
@@ -27,13 +27,13 @@ export function describeMediaStorageContract(
     });
 
     it("reads an unknown key as null", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
 
       expect(await storage.read(key)).toBeNull();
     });
 
     it("reports whether a key exists", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
 
       await storage.write(key, BYTES);
 
@@ -42,7 +42,7 @@ export function describeMediaStorageContract(
     });
 
     it("replaces an existing object", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
       await storage.write(key, Buffer.from("the previous, longer content"));
 
       await storage.write(key, BYTES);
@@ -51,7 +51,7 @@ export function describeMediaStorageContract(
     });
 
     it("keeps one complete object after concurrent writes", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
       const contents = ["a".repeat(5000), "b".repeat(300), "c"];
 
       await Promise.all(
@@ -62,7 +62,7 @@ export function describeMediaStorageContract(
     });
 
     it("deletes an object", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
       await storage.write(key, BYTES);
 
       await storage.delete(key);
@@ -71,13 +71,13 @@ export function describeMediaStorageContract(
     });
 
     it("accepts the deletion of an unknown key", async () => {
-      const { storage, key } = await setUp();
+      const { storage, key } = await arrangeStorage();
 
       await expect(storage.delete(key)).resolves.toBeUndefined();
     });
 
     it("passes the health check", async () => {
-      const { storage } = await setUp();
+      const { storage } = await arrangeStorage();
 
       await expect(storage.checkHealth()).resolves.toBeUndefined();
     });
