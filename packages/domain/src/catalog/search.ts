@@ -8,7 +8,7 @@ const LATIN_LETTERS = "abvgdeeziklmnoprstuf";
  * Folds the differences that a search ignores: letter case, ё/е, quotation marks, and the
  * alphabet, since developers' brands mix the two ("АвиаDом").
  */
-function normalizeSearchText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text
     .normalize("NFC")
     .toLowerCase()
