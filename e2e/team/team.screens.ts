@@ -64,6 +64,10 @@ test("dashboard without a connection", async ({
   await app.setAirplaneMode(true);
   await app.launch();
   await expect(page.getByRole("alert")).toBeVisible();
+  // axe compares a row's label with its unclipped text only, so no row may be cut by the list's edge.
+  await team
+    .getButton("Pavel Orlov")
+    .evaluate((row) => row.scrollIntoView({ block: "nearest" }));
   await captureScreen("team-dashboard-offline");
 
   await team.getExportButton().click();

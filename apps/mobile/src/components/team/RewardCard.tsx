@@ -19,6 +19,8 @@ export function RewardCard({ header, rewardLabel, summary }: RewardCardProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { isCompact } = useWindowLayout();
+  const isRateMissing = summary?.reward === null;
+  const missingRateVariant = isCompact ? "body" : "header";
 
   function formatReward(): string {
     if (summary === undefined) return NO_VALUE;
@@ -36,9 +38,10 @@ export function RewardCard({ header, rewardLabel, summary }: RewardCardProps) {
             {rewardLabel}
           </Text>
           <Text
-            variant={summary?.reward === null ? "header" : "hero"}
+            variant={isRateMissing ? missingRateVariant : "hero"}
+            weight="bold"
             color="textInverse"
-            style={summary?.reward === null && styles.missingRate}
+            style={isRateMissing && styles.missingRate}
           >
             {formatReward()}
           </Text>
