@@ -140,7 +140,7 @@ export const inspection = {
       "{{unit}} is saved on this phone and will be completed as soon as the server receives it. You can move on to the next unit.",
     successTitle: "Inspection completed",
     successMessage:
-      "{{unit}} is now in the history. Responsible person: {{name}}.",
+      "{{unit}} is now in the history.\nResponsible person: {{name}}.",
     done: "Done",
   },
 } as const;

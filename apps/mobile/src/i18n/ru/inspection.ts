@@ -180,7 +180,7 @@ export const inspection: RussianTranslation<typeof english> = {
     waitingMessage:
       "{{unit}}: осмотр сохранён на телефоне и завершится, как только дойдёт до сервера. Можно переходить к следующему.",
     successTitle: "Осмотр завершён",
-    successMessage: "{{unit}} теперь в истории. Ответственный: {{name}}.",
+    successMessage: "{{unit}} теперь в истории.\nОтветственный: {{name}}.",
     done: "Готово",
   },
 };

@@ -9,10 +9,11 @@ import { buildErrorResponse } from "../../testing/workspace/fakeStaffApi";
 import { createDeferred } from "../../testing/workspace/setUpWorkspace";
 
 /** The item is already a defect, so the remark and its photos are the only entries. */
-async function openQueueWithRemark(photoCount = 1) {
+async function openQueueWithRemark(photoCount = 1, remarkCount = 1) {
   const testBed = await renderAppWithUnsentRemark(
     buildStartedInspection({ walls: "defect" }),
     photoCount,
+    remarkCount,
   );
   await pressButton(/^Sync queue/);
   return testBed;
@@ -42,6 +43,13 @@ it("lists the remark and each photo that wait offline", async () => {
   expect(screen.getByText("Waiting 3")).toBeOnTheScreen();
   expect(screen.getByText("Remark 1 added")).toBeOnTheScreen();
   expect(screen.getAllByText("Photo for remark 1")).toHaveLength(2);
+});
+
+it("renders only the rows near the screen when 100 photos wait", async () => {
+  await openQueueWithRemark(10, 10);
+
+  expect(await screen.findByText("Waiting 110")).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Apartment 214/).length).toBeLessThan(30);
 });
 
 it("sends the queue on Sync now", async () => {

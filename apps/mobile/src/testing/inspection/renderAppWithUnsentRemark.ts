@@ -4,10 +4,11 @@ import { renderApp, TEST_API_BASE_URL } from "../renderApp";
 import { INSPECTION_ID } from "../workspace/setUpWorkspace";
 import { createStaffTestBed, storeSession } from "./renderSignedInApp";
 
-/** Starts the app offline, on a phone that holds one unsent remark with photoCount photos. */
+/** Starts the app offline, on a phone that holds unsent remarks with photoCount photos each. */
 export async function renderAppWithUnsentRemark(
   inspection: InspectionDetail,
   photoCount: number,
+  remarkCount = 1,
 ) {
   const testBed = createStaffTestBed({ inspections: [inspection] });
   const { http, device } = testBed;
@@ -18,18 +19,20 @@ export async function renderAppWithUnsentRemark(
   await workspace.sync();
 
   http.isOffline = true;
-  const remarkId = await workspace.startRemarkDraft(INSPECTION_ID, {
-    itemId: "walls",
-  });
-  for (let index = 0; index < photoCount; index++)
-    await workspace.addDraftPhoto(
-      INSPECTION_ID,
-      remarkId,
-      device.fileStorage.addSourceFile(),
-    );
-  await workspace.saveRemark(INSPECTION_ID, remarkId, {
-    text: "Crack by the door",
-  });
+  for (let remarkIndex = 0; remarkIndex < remarkCount; remarkIndex++) {
+    const remarkId = await workspace.startRemarkDraft(INSPECTION_ID, {
+      itemId: "walls",
+    });
+    for (let index = 0; index < photoCount; index++)
+      await workspace.addDraftPhoto(
+        INSPECTION_ID,
+        remarkId,
+        device.fileStorage.addSourceFile(),
+      );
+    await workspace.saveRemark(INSPECTION_ID, remarkId, {
+      text: "Crack by the door",
+    });
+  }
   await staff.stop();
 
   await renderApp(device);

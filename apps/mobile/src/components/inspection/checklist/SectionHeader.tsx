@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     gap: spacing.sm,
-    marginTop: 1,
+    marginTop: 2,
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.tint,
   },
