@@ -48,14 +48,15 @@ describe("buildFloorGrid", () => {
 
 it.each([
   [2, 4],
+  [5, 5],
   [12, 12],
-  [13, 4],
+  [13, 9],
 ])(
-  "gives a floor of %d units %d columns where 4 are visible",
+  "gives a floor of %d units %d columns where 9 are visible",
   (unitCount, expectedColumnCount) => {
     const units = Array.from({ length: unitCount }, () => buildUnit());
 
-    expect(countGridColumns(units, 4)).toBe(expectedColumnCount);
+    expect(countGridColumns(units, 9)).toBe(expectedColumnCount);
   },
 );
 

@@ -5,6 +5,8 @@ import { sortUnits } from "./sorting.ts";
 const MAX_EMPTY_FLOOR_COUNT = 100;
 
 const MAX_SINGLE_ROW_UNIT_COUNT = 12;
+/** Keeps the cells of a sparse section from stretching across the screen. */
+const MIN_COLUMN_COUNT = 4;
 
 export interface UnitGroup {
   name: string;
@@ -42,7 +44,7 @@ export function countGridColumns(
 ): number {
   const floorGroups = [...groupUnits(units, (unit) => unit.floor).values()];
   const columnCount = Math.max(
-    visibleColumnCount,
+    Math.min(visibleColumnCount, MIN_COLUMN_COUNT),
     ...floorGroups.map((group) => group.length),
   );
   return columnCount > MAX_SINGLE_ROW_UNIT_COUNT

@@ -2,7 +2,7 @@ import type { Complex } from "@novosel/domain";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCatalogSharing } from "../../../hooks/catalog/useCatalogSharing";
 import { colors, sizes, spacing } from "../../../theme";
@@ -20,7 +20,10 @@ export function ComplexTopBar({ complex, isCollapsed }: ComplexTopBarProps) {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { shareComplex } = useCatalogSharing();
-  const isOverPhoto = !isCollapsed && complex.photoUrls.length > 0;
+  // On a wide tablet the clock and the battery are beside the photo, over white.
+  const isFullWidth = useWindowDimensions().width <= sizes.maxContentWidth;
+  const isOverPhoto =
+    isFullWidth && !isCollapsed && complex.photoUrls.length > 0;
 
   const shareButton = (
     <IconButton
