@@ -77,5 +77,5 @@ dd { font-size: 11pt; font-weight: 600; }
 .signatures .name { width: 33%; }
 .signatures .date { width: 17%; }
 .signatures div { min-height: 5.5mm; border-bottom: 0.75pt solid ${colors.textSecondary}; font-size: 10pt; color: ${colors.text}; }
-footer { padding-top: 6mm; }
+footer { padding-top: 4mm; }
 ${SEVERITY_STYLES}`;

@@ -74,6 +74,7 @@ const REMARKS = `
 <div class="unbroken"><h2>{{texts.remarks.title}}</h2><p class="empty">{{texts.remarks.empty}}</p></div>
 {{/remarks}}`;
 
+/** The footer names the unit, because the signatures may be alone on their page. */
 const SIGNATURES = `
 <section class="unbroken">
   <h2>{{texts.signatures.title}}{{>draftMark}}</h2>
@@ -87,7 +88,7 @@ const SIGNATURES = `
     </tr>
     {{/signers}}
   </table>
-  <footer>{{appName}} · {{footer}}</footer>
+  <footer>{{unitTitle}}, {{complexName}} · {{address}}<br>{{appName}} · {{footer}}</footer>
 </section>`;
 
 export const REPORT_PARTIALS = {
