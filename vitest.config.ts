@@ -8,6 +8,8 @@ export default defineConfig({
       "apps/api/**/*.test.ts",
       "e2e/{simulation,production}/**/*.test.ts",
     ],
+    // Loading Nest and Drizzle again for each file would double the run. No test mocks a module.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,4 +1,5 @@
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 // Only native modules and layout measurement are replaced: lists, pager and navigation are real.
@@ -39,3 +40,6 @@ jest.mock("react-native/Libraries/Modal/Modal", () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The automatic cleanup yields before it unmounts, so timers of lists and tabs would fire outside act().
+afterEach(cleanupAsync);
