@@ -54,7 +54,7 @@ test("account sheet and expired session", async ({
   await app.signIn("inspector");
   await inspector.openInspection(UNIT_NUMBERS.notStarted);
   await app.setAirplaneMode(true);
-  await inspector.markItem("ok", GLASS_ITEM);
+  await inspector.markItemOffline("ok", GLASS_ITEM);
   await inspector.goBack();
 
   await inspector.openAccountSheet("inspector");

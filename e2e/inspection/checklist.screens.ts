@@ -30,7 +30,7 @@ test("inspection in progress", async ({
   await inspector.getButton(t("common.cancel")).click();
 
   await app.setAirplaneMode(true);
-  await inspector.markItem("defect", "Paint is even");
+  await inspector.markItemOffline("defect", "Paint is even");
   await inspector.pressComplete();
   await expect(inspector.getItemRow("paint")).toContainText(
     t("inspection.checklist.remarkRequired"),

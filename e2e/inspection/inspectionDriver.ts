@@ -88,10 +88,16 @@ export class InspectionDriver {
     }).toPass({ intervals: [200], timeout: 20_000 });
   }
 
-  async markItem(state: "ok" | "defect", itemText: string): Promise<void> {
+  /** Resolves once the mark is stored in the outbox; the button shows it before that. */
+  async markItemOffline(
+    state: "ok" | "defect",
+    itemText: string,
+  ): Promise<void> {
     const button = this.getStateButton(state, itemText);
     await button.click();
-    await expect(button).toBeChecked();
+    await expect(button).toHaveAccessibleName(
+      new RegExp(this.t("syncQueue.status.waiting")),
+    );
   }
 
   pressComplete(): Promise<void> {

@@ -17,7 +17,7 @@ test("keeps offline edits over a relaunch and syncs them on reconnect", async ({
   database,
   inspector,
 }) => {
-  await inspector.markItem("ok", GLASS_ITEM);
+  await inspector.markItemOffline("ok", GLASS_ITEM);
 
   await app.launch();
   await inspector.openInspection(UNIT_NUMBERS.notStarted);
@@ -35,7 +35,7 @@ test("keeps unsynced work when the session expires and sends it after sign-in", 
   database,
   inspector,
 }) => {
-  await inspector.markItem("ok", GLASS_ITEM);
+  await inspector.markItemOffline("ok", GLASS_ITEM);
 
   api.setFaults({ refusalStatus: 401 });
   await app.setAirplaneMode(false);
@@ -55,7 +55,7 @@ test("neither shows nor sends one user's unsynced work while a second user is si
   database,
   inspector,
 }) => {
-  await inspector.markItem("ok", GLASS_ITEM);
+  await inspector.markItemOffline("ok", GLASS_ITEM);
   await inspector.goBack();
   await inspector.openAccountSheet("inspector");
   await inspector.getButton("Sign out").click();
@@ -89,7 +89,7 @@ test("shows a remark that was rejected after reassignment in the sync queue, wit
   editor,
   inspector,
 }) => {
-  await inspector.markItem("defect", GLASS_ITEM);
+  await inspector.markItemOffline("defect", GLASS_ITEM);
   await editor.startRemark(GLASS_ITEM);
   await editor.describe("Chip in the lower left corner");
   await editor.save();
@@ -112,7 +112,7 @@ test("tells the inspector on the item's row when an OK loses to a defect", async
   database,
   inspector,
 }) => {
-  await inspector.markItem("ok", GLASS_ITEM);
+  await inspector.markItemOffline("ok", GLASS_ITEM);
 
   await markDefectFromOtherDevice(
     database,

@@ -15,14 +15,14 @@ test.describe("with offline work", () => {
   test.beforeEach(async ({ app, editor, inspector }) => {
     await inspector.openInspection(UNIT_NUMBERS.notStarted);
     await app.setAirplaneMode(true);
-    await inspector.markItem("defect", GLASS_ITEM);
+    await inspector.markItemOffline("defect", GLASS_ITEM);
     await editor.startRemark(GLASS_ITEM);
     await editor.describe(
       "Chip in the lower left corner of the bedroom window.",
     );
     await editor.addPhotos(3);
     await editor.save();
-    await inspector.markItem("ok", SASHES_ITEM);
+    await inspector.markItemOffline("ok", SASHES_ITEM);
     await inspector.goBack();
     await inspector.getSyncQueueButton().click();
   });
