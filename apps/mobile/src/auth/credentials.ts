@@ -52,11 +52,13 @@ export class Credentials {
     try {
       const session = await refreshSession(publicClient, refreshToken, signal);
       if (signal.aborted) throw new ConnectionError("aborted");
-      // Stored before use: using the new refresh token revokes the stored one.
-      await sessionStorage.writeTokens(session);
-      this.tokens = session;
+      // Using the new refresh token revokes the stored one, so it is dropped if it cannot be stored.
+      this.tokens = await sessionStorage.writeTokens(session).then(
+        () => session,
+        () => ({ accessToken: session.accessToken, refreshToken }),
+      );
       onRefresh(session.staff);
-      return session;
+      return this.tokens;
     } catch (error) {
       if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status))
         this.expireSession();

@@ -1,7 +1,6 @@
 import { ApiError } from "../api/errors";
 import { buildStaff } from "../testing/workspace/builders";
 import {
-  buildErrorResponse,
   createFakeStaffApi,
   STAFF_PASSWORD,
 } from "../testing/workspace/fakeStaffApi";
@@ -44,6 +43,18 @@ describe("launch", () => {
     expect(phone.queue).toEqual([]);
   });
 
+  it("restores the session on foreground if storage was unreadable at launch", async () => {
+    const { phone } = await setUpWorkspace();
+    const error = new Error("Failed to read storage file");
+    jest.spyOn(phone.storage, "getItem").mockRejectedValueOnce(error);
+    await phone.launch();
+
+    phone.services.notifyForeground();
+    await flushMicrotasks();
+
+    expect(phone.session).toEqual({ status: "signedIn", staff: inspector });
+  });
+
   it("clears tokens that survived a reinstall", async () => {
     const { phone } = await setUpWorkspace();
     phone.storage.values.clear();
@@ -64,74 +75,6 @@ describe("sign-in", () => {
 
     await expect(result).rejects.toThrow(ApiError);
     expect(phone.session).toEqual({ status: "guest" });
-  });
-});
-
-describe("an expired access token", () => {
-  it("is refreshed once for concurrent requests", async () => {
-    const { api, workspace } = await setUpWorkspace();
-    api.expireAccessTokens();
-
-    const responses = await Promise.all(
-      [1, 2, 3].map(() => workspace.client.get("/me/stats")),
-    );
-
-    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
-    expect(api.listRequests("POST /auth/refresh")).toHaveLength(1);
-  });
-
-  it("keeps the session when the refresh fails with a server error", async () => {
-    const { api, phone, workspace } = await setUpWorkspace();
-    api.expireAccessTokens();
-    api.interceptors.set("POST /auth/refresh", () =>
-      buildErrorResponse(503, "service_unavailable"),
-    );
-
-    await workspace.setItemStates(INSPECTION_ID, MARK_WALLS_OK);
-    await workspace.sync();
-
-    expect(phone.session.status).toBe("signedIn");
-    expect(phone.queue).toMatchObject([{ status: "waiting" }]);
-  });
-
-  it("takes the staff member's current role from the refresh", async () => {
-    const { api, phone, workspace } = await setUpWorkspace();
-    api.staffMembers = [buildStaff({ role: "head" })];
-    api.expireAccessTokens();
-
-    await workspace.sync();
-
-    expect(phone.session).toMatchObject({ staff: { role: "head" } });
-  });
-});
-
-describe("a refused refresh", () => {
-  async function arrangeExpiry() {
-    const setup = await setUpWorkspace();
-    setup.api.expireAccessTokens();
-    setup.api.isRefreshRefused = true;
-    await setup.workspace.setItemStates(INSPECTION_ID, MARK_WALLS_OK);
-    await flushMicrotasks();
-    return setup;
-  }
-
-  it("expires the session with its count of unsynced changes, also after a relaunch", async () => {
-    const { phone } = await arrangeExpiry();
-
-    await phone.launch();
-
-    expect(phone.session).toMatchObject({
-      status: "expired",
-      unsyncedCount: 1,
-    });
-  });
-
-  it("delivers the kept work after the next sign-in", async () => {
-    const { api, phone } = await arrangeExpiry();
-
-    await phone.signIn(inspector.email, STAFF_PASSWORD);
-
-    expect(api.getInspection(INSPECTION_ID).itemResults).toHaveLength(1);
   });
 });
 

@@ -6,24 +6,11 @@ import { createSession, revokeSession } from "../api/sessions";
 import { createObservable } from "../offline/observable";
 import { countUnsyncedChanges } from "../offline/view/syncQueue";
 import type { Workspace } from "../offline/workspace";
-import {
-  EMPTY_WORKSPACE_STATE,
-  type WorkspaceState,
-} from "../offline/workspaceState";
+import { EMPTY_WORKSPACE_STATE } from "../offline/workspaceState";
 import { createAuthenticatedClient } from "./authenticatedClient";
 import { Credentials } from "./credentials";
-import type { SessionState } from "./sessionState";
+import { INITIAL_STAFF_STATE, type SessionState } from "./sessionState";
 import type { SessionStorage } from "./sessionStorage";
-
-export interface StaffState {
-  session: SessionState;
-  workspace: WorkspaceState;
-}
-
-export const INITIAL_STAFF_STATE: StaffState = {
-  session: { status: "restoring" },
-  workspace: EMPTY_WORKSPACE_STATE,
-};
 
 interface SessionManagerOptions {
   apiBaseUrl: string;
@@ -44,8 +31,8 @@ interface ActiveSession {
 }
 
 /**
- * Opens a new workspace and HTTP client for each session, and closes them when it ends. A late
- * response can therefore reach only the closed workspace that sent the request.
+ * Opens a new workspace and HTTP client for each session, and stops them when it ends. A late
+ * response can therefore reach only the stopped workspace that sent the request.
  */
 export class SessionManager {
   readonly state = createObservable(INITIAL_STAFF_STATE);
@@ -53,6 +40,7 @@ export class SessionManager {
   private readonly transitionMutex = new Mutex();
   private activeSession: ActiveSession | null = null;
   private latestWorkspace: Workspace | null = null;
+  private hasStartFailed = false;
 
   constructor(private readonly options: SessionManagerOptions) {
     const { apiBaseUrl, httpAdapter } = options;
@@ -63,7 +51,7 @@ export class SessionManager {
     return this.activeSession?.workspace;
   }
 
-  /** After a sign-out this is the closed workspace, since screens render once more before they unmount. */
+  /** After a sign-out this is the stopped workspace, since screens render once more before they unmount. */
   getWorkspace(): Workspace {
     if (!this.latestWorkspace)
       throw new Error("getWorkspace requires a signed-in session");
@@ -73,6 +61,7 @@ export class SessionManager {
   /** Restores the stored session without a request. Never rejects. */
   start(): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
+      this.hasStartFailed = false;
       if (this.activeSession) return;
       const { sessionStorage } = this.options;
       try {
@@ -82,15 +71,23 @@ export class SessionManager {
         this.publishInactiveSession(profile ?? { status: "guest" });
         await sessionStorage.clearTokens();
       } catch {
+        this.hasStartFailed = true;
         if (this.state.getState().session.status === "restoring")
           this.publishInactiveSession({ status: "guest" });
       }
     });
   }
 
+  /** Repeats a failed start: storage is unreadable until an iPhone's first unlock. */
+  async handleForeground(): Promise<void> {
+    if (this.activeSession) await this.activeSession.workspace.sync();
+    else if (this.hasStartFailed) await this.start();
+  }
+
   stop(): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
       await this.closeSession();
+      await this.latestWorkspace?.closeRecords();
       this.state.setState(INITIAL_STAFF_STATE);
     });
   }
@@ -124,6 +121,7 @@ export class SessionManager {
 
   private async openSession(staff: Staff): Promise<void> {
     const { apiBaseUrl, httpAdapter, sessionStorage } = this.options;
+    await this.latestWorkspace?.closeRecords();
     const abortController = new AbortController();
     const { signal } = abortController;
     const credentials = new Credentials({
@@ -162,7 +160,7 @@ export class SessionManager {
     this.activeSession = null;
     session?.abortController.abort();
     session?.unsubscribe();
-    await session?.workspace.close();
+    await session?.workspace.stopSync();
     return session;
   }
 
@@ -173,7 +171,7 @@ export class SessionManager {
       const previousSession = this.state.getState().session;
       if (JSON.stringify(session) === JSON.stringify(previousSession)) return;
       this.state.setState({ session });
-      // The next refresh repeats a failed write.
+      // After a failed write, the first refresh of the next launch repeats it.
       await this.options.sessionStorage.writeProfile(session).catch(() => {});
     });
   }

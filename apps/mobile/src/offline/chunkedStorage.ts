@@ -4,6 +4,12 @@ import { splitIntoChunks } from "./splitIntoChunks";
 const INDEX_PREFIX = "chunks:";
 
 /**
+ * iOS moves a value of up to 1,024 characters into its manifest, and deletes the key's previous
+ * file before it writes the manifest. A longer value replaces that file atomically.
+ */
+const MIN_INDEX_LENGTH = 1025;
+
+/**
  * Android stores a value over 2 MB but cannot read it back. The returned storage writes such a
  * value as chunks under new keys and its index last, so the change is still one atomic write.
  */
@@ -22,10 +28,13 @@ export function chunkLargeValues(
     try {
       for (const [chunkKey, chunk] of chunksByKey)
         await storage.setItem(chunkKey, chunk);
-      await storage.setItem(key, INDEX_PREFIX + chunkKeys.join(","));
+      const index = INDEX_PREFIX + chunkKeys.join(",");
+      await storage.setItem(key, index.padEnd(MIN_INDEX_LENGTH));
       return chunkKeys;
     } catch (error) {
-      await Promise.allSettled(chunkKeys.map((k) => storage.removeItem(k)));
+      await Promise.allSettled(
+        chunkKeys.map((chunkKey) => storage.removeItem(chunkKey)),
+      );
       throw error;
     }
   }
@@ -36,7 +45,8 @@ export function chunkLargeValues(
     const allKeys = await storage.getAllKeys().catch(() => []);
     await Promise.allSettled(
       allKeys
-        .filter((k) => k.startsWith(`${key}#`) && !retainedKeys.includes(k))
+        .filter((storedKey) => storedKey.startsWith(`${key}#`))
+        .filter((chunkKey) => !retainedKeys.includes(chunkKey))
         .map((chunkKey) => storage.removeItem(chunkKey)),
     );
   }
@@ -48,9 +58,9 @@ export function chunkLargeValues(
       const value = await storage.getItem(key);
       if (!value?.startsWith(INDEX_PREFIX)) return value;
       chunkedKeys.add(key);
-      const chunkKeys = value.slice(INDEX_PREFIX.length).split(",");
+      const chunkKeys = value.slice(INDEX_PREFIX.length).trimEnd().split(",");
       const chunks = await Promise.all(
-        chunkKeys.map((k) => storage.getItem(k)),
+        chunkKeys.map((chunkKey) => storage.getItem(chunkKey)),
       );
       if (chunks.includes(null))
         throw new Error(`A chunk of key "${key}" is missing`);

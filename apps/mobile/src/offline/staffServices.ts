@@ -70,6 +70,6 @@ export function createStaffServices(options: StaffServicesOptions) {
     notifyReconnect: () =>
       void sessions.getActiveWorkspace()?.handleReconnect(),
     notifyDisconnect: () => sessions.getActiveWorkspace()?.handleDisconnect(),
-    notifyForeground: () => void sessions.getActiveWorkspace()?.sync(),
+    notifyForeground: () => void sessions.handleForeground(),
   };
 }

@@ -20,7 +20,9 @@ export async function openWorkspace(dependencies: WorkspaceDependencies) {
   const records = new RecordStore(dependencies, state);
   const context: WorkspaceContext = { ...dependencies, state, records };
 
-  const inspectionLoader = new InspectionLoader(context);
+  const inspectionLoader: InspectionLoader = new InspectionLoader(context, () =>
+    scheduler.handleSnapshot(),
+  );
   const loadInspection = (id: string) => inspectionLoader.load(id);
   const listLoader = new AssignedListLoader(context, inspectionLoader);
   const photoResolver = new PhotoResolver(context);
@@ -46,8 +48,8 @@ export async function openWorkspace(dependencies: WorkspaceDependencies) {
     await Promise.all([scheduler.sync(), refreshAndDownload()]);
   }
 
-  function syncWithoutWaits(): Promise<void> {
-    scheduler.cancelPhotoWaits();
+  function syncWithoutBackoff(): Promise<void> {
+    scheduler.cancelPhotoBackoffs();
     return sync();
   }
 
@@ -74,20 +76,23 @@ export async function openWorkspace(dependencies: WorkspaceDependencies) {
       photoResolver.getUri(inspectionId, photoId),
 
     sync,
-    handleReconnect: syncWithoutWaits,
+    handleReconnect: syncWithoutBackoff,
     handleDisconnect: () => state.setState({ isOnline: false }),
 
     /** The user's request to sync: it also retries photos that used up their attempts. */
     async syncNow(): Promise<void> {
       await Promise.allSettled([retryFailedUploads()]);
-      await syncWithoutWaits();
+      await syncWithoutBackoff();
     },
 
-    /** Call after aborting the signal. Writes that the user already made are finished. */
-    async close(): Promise<void> {
+    /** Call after aborting the signal. Edits are still stored, for an editor that is closing. */
+    async stopSync(): Promise<void> {
       scheduler.cancelTimers();
       await records.waitForWrites();
     },
+
+    /** Call before another workspace reads the same records. */
+    closeRecords: () => records.close(),
   };
 }
 

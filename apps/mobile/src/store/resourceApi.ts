@@ -1,3 +1,4 @@
+import type { SerializedError } from "@reduxjs/toolkit";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 import {
   fetchResource,
@@ -47,12 +48,16 @@ export const resourceApi = createApi({
           resource.staffId === undefined
             ? publicClient
             : staff.getClient(resource.staffId);
-        const previous =
-          refreshResource.select(resource)(getState() as ResourceApiState)
-            .data ??
-          (await dispatch(
+        const { data, error } = refreshResource.select(resource)(
+          getState() as ResourceApiState,
+        );
+        // RTK Query keeps the last data after an error, so a refusal stands until a request succeeds.
+        const refusal = isRefusal(error) ? error : null;
+        const readFromDisk = () =>
+          dispatch(
             readStoredResponse.initiate(resource, { subscribe: false }),
-          ).unwrap());
+          ).unwrap();
+        const previous = refusal ? null : (data ?? (await readFromDisk()));
 
         const result = await fetchResource(
           client,
@@ -60,11 +65,19 @@ export const resourceApi = createApi({
           resource,
           previous,
         );
-        return "data" in result ? { data: Object.freeze(result.data) } : result;
+        return "data" in result
+          ? { data: Object.freeze(result.data) }
+          : { error: refusal ?? result.error };
       },
     }),
   }),
 });
+
+function isRefusal(
+  error: ResourceFailure | SerializedError | undefined,
+): error is ResourceFailure {
+  return error !== undefined && "kind" in error && error.kind === "refused";
+}
 
 type ResourceApiState = Parameters<
   ReturnType<typeof resourceApi.endpoints.readStoredResponse.select>

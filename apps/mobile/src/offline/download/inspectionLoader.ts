@@ -14,7 +14,10 @@ import type { LoadState } from "../workspaceState";
 export class InspectionLoader {
   private readonly tasksById = new Map<string, () => Promise<void>>();
 
-  constructor(private readonly context: WorkspaceContext) {}
+  constructor(
+    private readonly context: WorkspaceContext,
+    private readonly onSnapshotStored: () => void,
+  ) {}
 
   async restorePlanUris(): Promise<void> {
     await Promise.allSettled(
@@ -38,6 +41,7 @@ export class InspectionLoader {
     try {
       const snapshot = await this.fetchSnapshot(inspectionId);
       await this.storeSnapshot(snapshot);
+      this.onSnapshotStored();
       await this.downloadPlan(snapshot);
       this.publishLoadState(inspectionId, "loaded");
     } catch (error) {

@@ -29,7 +29,7 @@ export function createEditActions(
   }
 
   function retryPhoto(inspectionId: string, photoId: string) {
-    scheduler.cancelPhotoWait(photoId);
+    scheduler.cancelPhotoBackoff(photoId);
     return applyEditAndSync(inspectionId, (context) =>
       queueEdits.retryPhoto(context, photoId),
     );

@@ -35,8 +35,12 @@ export class RecordStorage {
         this.generationsById.set(inspectionId, generation);
         continue;
       }
-      const mergedRecord = record && newerRecord && merge(record, newerRecord);
-      if (mergedRecord && (await this.tryReplace(storageKey, mergedRecord))) {
+      const mergedRecord =
+        record && newerRecord && mergeRecords(record, newerRecord);
+      if (
+        mergedRecord &&
+        (await this.tryReplaceRecord(storageKey, mergedRecord))
+      ) {
         records.set(inspectionId, mergedRecord);
         continue;
       }
@@ -87,7 +91,10 @@ export class RecordStorage {
     return parseStoredValue(json, inspectionRecordSchema);
   }
 
-  private async tryReplace(oldStorageKey: string, record: InspectionRecord) {
+  private async tryReplaceRecord(
+    oldStorageKey: string,
+    record: InspectionRecord,
+  ) {
     try {
       await this.write(record);
       await this.storage.removeItem(oldStorageKey);
@@ -102,7 +109,7 @@ export class RecordStorage {
  * Merges a record that has become readable again into its successor. Its operations could undo
  * work done since, so they wait as rejected for the user's decision.
  */
-function merge(
+function mergeRecords(
   recovered: InspectionRecord,
   current: InspectionRecord,
 ): InspectionRecord {
@@ -114,13 +121,17 @@ function merge(
   );
   return {
     ...current,
-    outbox: mergeBy(recoveredEntries, current.outbox, (e) => e.operation.id),
-    photos: mergeBy(recovered.photos, current.photos, (photo) => photo.id),
-    drafts: mergeBy(recovered.drafts, current.drafts, (d) => d.remarkId),
+    outbox: mergeById(recoveredEntries, current.outbox, (e) => e.operation.id),
+    photos: mergeById(recovered.photos, current.photos, (photo) => photo.id),
+    drafts: mergeById(recovered.drafts, current.drafts, (d) => d.remarkId),
   };
 }
 
-function mergeBy<T>(older: T[], newer: T[], getId: (value: T) => string): T[] {
+function mergeById<T>(
+  older: T[],
+  newer: T[],
+  getId: (value: T) => string,
+): T[] {
   const newerIds = new Set(newer.map(getId));
   return [...older.filter((value) => !newerIds.has(getId(value))), ...newer];
 }

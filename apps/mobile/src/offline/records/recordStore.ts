@@ -22,6 +22,7 @@ type RecordUpdater = (
  */
 export class RecordStore {
   private records = new Map<string, InspectionRecord>();
+  private isClosed = false;
   private readonly recordStorage: RecordStorage;
   private readonly mutex = new Mutex();
 
@@ -89,9 +90,14 @@ export class RecordStore {
     return this.mutex.runExclusive(() => undefined);
   }
 
+  /** Finishes the queued changes and refuses later ones. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.waitForWrites();
+  }
+
   private async runExclusive(change: () => Promise<void>): Promise<void> {
-    if (this.dependencies.signal.aborted)
-      throw new Error("Cannot change a record after its session has ended");
+    if (this.isClosed) throw new Error("The record store is closed");
     await this.mutex.runExclusive(change);
   }
 

@@ -7,29 +7,29 @@ import {
   selectBatch,
 } from "../records/outboxRules";
 import type { WorkspaceContext } from "../workspaceContext";
-import { Delay } from "./delay";
+import { RestartableTimer } from "./restartableTimer";
 import { getRetryAfterMs, isPermanentFailure } from "./failures";
 import { createSerialTask } from "./serialTask";
 
 /** Sends operations in insertion order, one request at a time. */
 export class OutboxSender {
   readonly sendAll = createSerialTask(() => this.sendEachInspection());
-  private readonly retryAfterDelay: Delay;
+  private readonly retryAfterTimer: RestartableTimer;
 
   constructor(
     private readonly context: WorkspaceContext,
     requestSync: () => void,
   ) {
-    this.retryAfterDelay = new Delay(context.clock, requestSync);
+    this.retryAfterTimer = new RestartableTimer(context.clock, requestSync);
   }
 
-  hasWork(): boolean {
+  hasSendableOperations(): boolean {
     const records = this.context.records.getAll();
     return records.some((record) => selectBatch(record).length > 0);
   }
 
   cancelTimers(): void {
-    this.retryAfterDelay.cancel();
+    this.retryAfterTimer.cancel();
   }
 
   private async sendEachInspection(): Promise<void> {
@@ -40,7 +40,7 @@ export class OutboxSender {
       } catch (error) {
         // The operations stay pending, and the other inspections are still sent.
         const retryAfterMs = getRetryAfterMs(error);
-        if (retryAfterMs) this.retryAfterDelay.start(retryAfterMs);
+        if (retryAfterMs) this.retryAfterTimer.start(retryAfterMs);
       }
     }
     state.setState({ isSyncing: false });
@@ -48,7 +48,7 @@ export class OutboxSender {
 
   private async sendInspection(inspectionId: string): Promise<void> {
     const { records, state } = this.context;
-    while (!this.retryAfterDelay.isRunning) {
+    while (!this.retryAfterTimer.isRunning) {
       const record = records.get(inspectionId);
       const batch = record ? selectBatch(record) : [];
       if (batch.length === 0) return;

@@ -91,7 +91,7 @@ it("retries failed photos on Sync now", async () => {
   expect(getPhoto().uploadState).toBe("done");
 });
 
-it("cancels the wait on reconnect", async () => {
+it("cancels the backoff on reconnect", async () => {
   const { api, phone, getPhoto } = await arrangeUpload();
   api.interceptors.clear();
 
@@ -153,4 +153,20 @@ it("uploads other photos while one is waiting", async () => {
 
   const photos = Object.values(getView().photosById);
   expect(photos.map((photo) => photo.uploadState)).toEqual(["pending", "done"]);
+});
+
+it("finishes a photo that a late snapshot shows as not received", async () => {
+  const { api, workspace, advanceTime, getPhoto } = await arrangeUpload();
+  const staleResponse = { status: 200, data: api.getInspection(INSPECTION_ID) };
+  api.interceptors.clear();
+  await advanceTime(5_000);
+  api.interceptors.set(
+    `GET /inspections/${INSPECTION_ID}`,
+    () => staleResponse,
+  );
+
+  await workspace.loadInspection(INSPECTION_ID);
+  await flushMicrotasks();
+
+  expect(getPhoto().uploadState).toBe("done");
 });

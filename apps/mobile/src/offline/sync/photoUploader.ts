@@ -11,12 +11,12 @@ import {
 } from "../records/photoRules";
 import type { LocalPhoto } from "../records/record";
 import type { WorkspaceContext } from "../workspaceContext";
-import { Delay } from "./delay";
+import { RestartableTimer } from "./restartableTimer";
 import { getRetryAfterMs, isPermanentFailure } from "./failures";
-import { PhotoWaits } from "./photoWaits";
+import { PhotoBackoffs } from "./photoBackoffs";
 import { createSerialTask } from "./serialTask";
 
-/** The wait after failures 1 to 4. The next failure marks the photo failed. */
+/** The backoff after failures 1 to 4. The next failure marks the photo failed. */
 const BACKOFF_MS = [5_000, 30_000, 120_000, 600_000];
 
 interface Upload {
@@ -27,30 +27,30 @@ interface Upload {
 /** Uploads photos one at a time. */
 export class PhotoUploader {
   readonly uploadAll = createSerialTask(() => this.uploadEachPhoto());
-  readonly waits: PhotoWaits;
-  private readonly retryAfterDelay: Delay;
+  readonly backoffs: PhotoBackoffs;
+  private readonly retryAfterTimer: RestartableTimer;
 
   constructor(
     private readonly context: WorkspaceContext,
     requestSync: () => void,
     private readonly reloadInspection: (inspectionId: string) => Promise<void>,
   ) {
-    this.waits = new PhotoWaits(context, requestSync);
-    this.retryAfterDelay = new Delay(context.clock, requestSync);
+    this.backoffs = new PhotoBackoffs(context, requestSync);
+    this.retryAfterTimer = new RestartableTimer(context.clock, requestSync);
   }
 
-  hasWork(): boolean {
+  hasUploadablePhoto(): boolean {
     return this.findNextUpload() !== undefined;
   }
 
   cancelTimers(): void {
-    this.waits.cancelAll();
-    this.retryAfterDelay.cancel();
+    this.backoffs.cancelAll();
+    this.retryAfterTimer.cancel();
   }
 
   private async uploadEachPhoto(): Promise<void> {
     try {
-      while (!this.retryAfterDelay.isRunning) {
+      while (!this.retryAfterTimer.isRunning) {
         const upload = this.findNextUpload();
         if (!upload) return;
         await this.attemptUpload(upload);
@@ -65,7 +65,7 @@ export class PhotoUploader {
   private findNextUpload(): Upload | undefined {
     for (const record of this.context.records.getAll()) {
       const photo = listUploadablePhotos(record).find(
-        ({ id }) => !this.waits.has(id),
+        ({ id }) => !this.backoffs.has(id),
       );
       if (photo) return { inspectionId: record.snapshot.id, photo };
     }
@@ -115,7 +115,7 @@ export class PhotoUploader {
     if (!(await this.isFailureOfUpload(error))) throw error;
 
     const retryAfterMs = getRetryAfterMs(error);
-    if (retryAfterMs) this.retryAfterDelay.start(retryAfterMs);
+    if (retryAfterMs) this.retryAfterTimer.start(retryAfterMs);
     await this.countFailure(upload);
   }
 
@@ -135,7 +135,7 @@ export class PhotoUploader {
         return backoffMs ? next : failPhoto(next, "upload_failed");
       }),
     );
-    if (backoffMs) this.waits.start(photo.id, backoffMs);
+    if (backoffMs) this.backoffs.start(photo.id, backoffMs);
   }
 
   private markFailed({ inspectionId, photo }: Upload, errorCode: string) {

@@ -1,5 +1,5 @@
 import type { WorkspaceContext } from "../workspaceContext";
-import { Delay } from "./delay";
+import { RestartableTimer } from "./restartableTimer";
 import { OutboxSender } from "./outboxSender";
 import { PhotoUploader } from "./photoUploader";
 
@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 30_000;
 export class SyncScheduler {
   private readonly outboxSender: OutboxSender;
   private readonly photoUploader: PhotoUploader;
-  private readonly pollDelay: Delay;
+  private readonly pollTimer: RestartableTimer;
 
   constructor(
     private readonly context: WorkspaceContext,
@@ -22,7 +22,7 @@ export class SyncScheduler {
       requestSync,
       reloadInspection,
     );
-    this.pollDelay = new Delay(context.clock, requestSync);
+    this.pollTimer = new RestartableTimer(context.clock, requestSync);
   }
 
   /** Resolves when both queues have done what they can. Never rejects. */
@@ -34,16 +34,21 @@ export class SyncScheduler {
     this.schedulePoll();
   }
 
-  cancelPhotoWait(photoId: string): void {
-    this.photoUploader.waits.cancel(photoId);
+  /** A snapshot that was read before an upload and arrives after it makes that photo pending again. */
+  handleSnapshot(): void {
+    if (this.photoUploader.hasUploadablePhoto()) void this.sync();
   }
 
-  cancelPhotoWaits(): void {
-    this.photoUploader.waits.cancelAll();
+  cancelPhotoBackoff(photoId: string): void {
+    this.photoUploader.backoffs.cancel(photoId);
+  }
+
+  cancelPhotoBackoffs(): void {
+    this.photoUploader.backoffs.cancelAll();
   }
 
   cancelTimers(): void {
-    this.pollDelay.cancel();
+    this.pollTimer.cancel();
     this.outboxSender.cancelTimers();
     this.photoUploader.cancelTimers();
   }
@@ -51,8 +56,11 @@ export class SyncScheduler {
   private schedulePoll(): void {
     // A run that outlived its session may have started timers.
     if (this.context.signal.aborted) return this.cancelTimers();
-    if (!this.outboxSender.hasWork() && !this.photoUploader.hasWork())
-      return this.pollDelay.cancel();
-    if (!this.pollDelay.isRunning) this.pollDelay.start(POLL_INTERVAL_MS);
+    if (
+      !this.outboxSender.hasSendableOperations() &&
+      !this.photoUploader.hasUploadablePhoto()
+    )
+      return this.pollTimer.cancel();
+    if (!this.pollTimer.isRunning) this.pollTimer.start(POLL_INTERVAL_MS);
   }
 }

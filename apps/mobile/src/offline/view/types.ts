@@ -17,8 +17,6 @@ export interface SyncOutcome {
   errorCode: string | null;
 }
 
-export type SyncState = SyncOutcome["syncState"];
-
 export interface ItemView extends TemplateItem, SyncOutcome {
   sectionId: string;
   state: ItemState;

@@ -1,7 +1,7 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { useCallback, useEffect, useMemo } from "react";
 import { shallowEqual, useSelector } from "react-redux";
-import type { StaffState } from "../../auth/sessionManager";
+import type { StaffState } from "../../auth/sessionState";
 import type { InspectionView } from "../../offline/view/types";
 import type { Workspace } from "../../offline/workspace";
 import { useServices } from "../../services";
@@ -124,10 +124,6 @@ export function useSyncCounts() {
 
 export function useSyncStatus() {
   return useStaffSelector(selectors.selectSyncStatus, shallowEqual);
-}
-
-export function useIsOnline(): boolean {
-  return useStaffSelector(({ workspace }) => workspace.isOnline);
 }
 
 export function useConfirmedCompletionCount(): number {

@@ -1,6 +1,6 @@
 import type { InspectionSummary, Staff } from "@novosel/domain";
 import { createSelector } from "@reduxjs/toolkit";
-import type { StaffState } from "../../auth/sessionManager";
+import type { StaffState } from "../../auth/sessionState";
 import { countQueueEntries } from "../../offline/view/queueEntries";
 import { listQueueEntries } from "../../offline/view/syncQueue";
 import type {
@@ -118,11 +118,11 @@ export const selectSyncQueue = createSelector(
   (entries, uploadingPhotoId) => {
     const isUploading = (entry: QueueEntry) =>
       entry.kind === "photo" && entry.photoId === uploadingPhotoId;
-    const unfailedEntries = entries.filter((e) => e.status === "waiting");
+    const waitingEntries = entries.filter((e) => e.status === "waiting");
     return {
       failed: entries.filter((entry) => entry.status !== "waiting"),
-      uploading: unfailedEntries.filter(isUploading),
-      waiting: unfailedEntries.filter((entry) => !isUploading(entry)),
+      uploading: waitingEntries.filter(isUploading),
+      waiting: waitingEntries.filter((entry) => !isUploading(entry)),
     };
   },
 );

@@ -1,8 +1,5 @@
 import { createAction, createReducer } from "@reduxjs/toolkit";
-import {
-  INITIAL_STAFF_STATE,
-  type StaffState,
-} from "../../auth/sessionManager";
+import { INITIAL_STAFF_STATE, type StaffState } from "../../auth/sessionState";
 import type { StaffServices } from "../../offline/staffServices";
 
 /** One action for both slices, so that no render sees a session with another user's workspace. */

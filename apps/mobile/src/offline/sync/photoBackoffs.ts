@@ -2,8 +2,8 @@ import type { CancelTimer } from "../clock";
 import type { WorkspaceContext } from "../workspaceContext";
 
 /** The backoff timers of photos. They live in memory, so a launch retries at once. */
-export class PhotoWaits {
-  private readonly waitsByPhotoId = new Map<
+export class PhotoBackoffs {
+  private readonly backoffsByPhotoId = new Map<
     string,
     { endTime: number; cancelTimer: CancelTimer }
   >();
@@ -14,7 +14,7 @@ export class PhotoWaits {
   ) {}
 
   has(photoId: string): boolean {
-    return this.waitsByPhotoId.has(photoId);
+    return this.backoffsByPhotoId.has(photoId);
   }
 
   start(photoId: string, delayMs: number): void {
@@ -24,24 +24,27 @@ export class PhotoWaits {
       this.onElapsed();
     }, delayMs);
     const endTime = clock.getTime() + delayMs;
-    this.waitsByPhotoId.set(photoId, { endTime, cancelTimer });
+    this.backoffsByPhotoId.set(photoId, { endTime, cancelTimer });
     this.publishEndTimes();
   }
 
   cancel(photoId: string): void {
-    this.waitsByPhotoId.get(photoId)?.cancelTimer();
-    if (this.waitsByPhotoId.delete(photoId)) this.publishEndTimes();
+    this.backoffsByPhotoId.get(photoId)?.cancelTimer();
+    if (this.backoffsByPhotoId.delete(photoId)) this.publishEndTimes();
   }
 
   cancelAll(): void {
-    this.waitsByPhotoId.forEach((wait) => wait.cancelTimer());
-    this.waitsByPhotoId.clear();
+    this.backoffsByPhotoId.forEach((backoff) => backoff.cancelTimer());
+    this.backoffsByPhotoId.clear();
     this.publishEndTimes();
   }
 
   private publishEndTimes(): void {
     const nextAttemptTimesByPhotoId = Object.fromEntries(
-      Array.from(this.waitsByPhotoId, ([id, wait]) => [id, wait.endTime]),
+      Array.from(this.backoffsByPhotoId, ([id, backoff]) => [
+        id,
+        backoff.endTime,
+      ]),
     );
     this.context.state.setState({ nextAttemptTimesByPhotoId });
   }

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from "../clock";
 
-/** A restartable timer that knows whether it is running. */
-export class Delay {
+/** A timer that knows whether it is running. */
+export class RestartableTimer {
   private cancelTimer: CancelTimer | null = null;
 
   constructor(
