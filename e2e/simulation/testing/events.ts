@@ -35,6 +35,7 @@ export const EVENTS: { weight: number; value: Event }[] = [
   { weight: 80, value: performUserAction },
   { weight: 5, value: killDuringUserAction },
   { weight: 3, value: performUserActionOnFullStorage },
+  { weight: 2, value: refreshTokensOnLockedKeychain },
   { weight: 12, value: advanceTime },
   { weight: 6, value: toggleConnection },
   { weight: 2, value: skewClock },
@@ -98,9 +99,26 @@ async function performUserActionOnFullStorage(
   const staffId = getSignedInStaffId(device);
   storage.maxTotalBytes = 0;
   if (staffId !== null) await performActionAs(simulation, device, staffId);
-  for (let count = 0; count < 4; count++)
-    await simulation.network.moveMessage();
+  await moveMessages(simulation, 4);
   storage.maxTotalBytes = maxTotalBytes;
+}
+
+async function refreshTokensOnLockedKeychain(
+  simulation: Simulation,
+  { phone }: Device,
+) {
+  phone.tokenStorage.isLocked = true;
+  simulation.server.expireAccessTokens();
+  if (simulation.random.datatype.boolean()) await phone.launch();
+  else phone.services.notifyForeground();
+  await waitForIdlePhones();
+  await moveMessages(simulation, 12);
+  phone.tokenStorage.isLocked = false;
+}
+
+async function moveMessages({ network }: Simulation, messageCount: number) {
+  for (let count = 0; count < messageCount; count++)
+    await network.moveMessage();
 }
 
 function advanceTime({ random, devices }: Simulation) {

@@ -10,19 +10,28 @@ import { expect } from "vitest";
 import { getRoute, type RequestConfig } from "./httpFaults.ts";
 import type { Server } from "./server.ts";
 
-/** What a user did, as the simulation recorded it, independently of the phone's storage. */
-export interface Edit {
-  kind: "item" | "remark" | "deletion" | "completion";
+/** Who acted, on which device and in which inspection. */
+export interface Origin {
   deviceIndex: number;
   staffId: string;
   inspectionId: string;
+}
+
+/** A photo that the phone has shown in a draft. */
+export interface AddedPhoto extends Origin {
+  id: string;
+  remarkId: string;
+}
+
+/** What a user did, as the simulation recorded it, independently of the phone's storage. */
+export interface Edit extends Origin {
+  kind: "item" | "remark" | "deletion" | "completion";
   entityId: string;
   /** The phone's time of the edit. It is unique, and identifies the edit's operations. */
   timestamp: string;
   /** The number of operations that the server had received at that time. */
   receiptCount: number;
   text?: string;
-  photoIds?: string[];
   /** False if the phone showed an error, or was killed before it showed the edit. */
   isSaved: boolean;
 }
@@ -36,6 +45,14 @@ export interface Receipt {
   deviceId: string;
 }
 
+export function hasSameOrigin(first: Origin, second: Origin): boolean {
+  return (
+    first.deviceIndex === second.deviceIndex &&
+    first.staffId === second.staffId &&
+    first.inspectionId === second.inspectionId
+  );
+}
+
 export function isOperationOf(edit: Edit, { operation }: Receipt): boolean {
   if (operation.entityId !== edit.entityId) return false;
   return "text" in operation.payload
@@ -45,6 +62,7 @@ export function isOperationOf(edit: Edit, { operation }: Receipt): boolean {
 
 export class Ledger {
   readonly edits: Edit[] = [];
+  readonly photos: AddedPhoto[] = [];
   readonly receipts: Receipt[] = [];
   /** Ids of the operations and photos that a user chose to discard or remove. */
   readonly discardedIds = new Set<string>();

@@ -15,6 +15,7 @@ const FAULT_PROBABILITY = 0.25;
 
 /** A request on its way to the server or, once it has a response, on its way back. */
 interface Message {
+  deviceIndex: number;
   config: RequestConfig;
   response?: AxiosResponse;
   resolve: (response: AxiosResponse) => void;
@@ -46,9 +47,13 @@ export class Network {
         config.signal?.addEventListener?.("abort", () =>
           reject(new CanceledError()),
         );
-        this.messages.push({ config, resolve, reject });
+        this.messages.push({ deviceIndex, config, resolve, reject });
       });
     };
+  }
+
+  hasMessages(deviceIndex: number): boolean {
+    return this.messages.some((message) => message.deviceIndex === deviceIndex);
   }
 
   /** Moves one random message, possibly with a fault. */

@@ -1,8 +1,10 @@
 import { expect } from "vitest";
+import * as deviceInvariants from "./deviceInvariants.ts";
 import { EVENTS } from "./events.ts";
 import { waitForIdlePhones } from "./httpFaults.ts";
-import * as invariants from "./invariants.ts";
+import type { Origin } from "./ledger.ts";
 import type { Member, Server } from "./server.ts";
+import * as serverInvariants from "./serverInvariants.ts";
 import {
   createSimulation,
   type Device,
@@ -11,6 +13,7 @@ import {
 } from "./simulationState.ts";
 
 const EVENT_COUNT = 300;
+const LONGEST_BACKOFF_MS = 600_000;
 
 /** Runs random events with faults, then lets every user on every device sync, and checks the result. */
 export async function runSimulation(server: Server, seed: number) {
@@ -23,19 +26,34 @@ export async function runSimulation(server: Server, seed: number) {
     const event = random.helpers.weightedArrayElement(EVENTS);
     await event(simulation, random.helpers.arrayElement(devices));
     await waitForIdlePhones();
-    devices.forEach(invariants.checkIsolation);
+    for (const device of devices) {
+      deviceInvariants.checkIsolation(simulation, device);
+      deviceInvariants.checkLiveness(simulation, device);
+    }
   }
 
   network.offlineDeviceIndexes.clear();
-  await network.flush();
+  await checkQueuesDrainOnTimers(simulation);
   await forEachUser(simulation, checkOutcomesAndClearQueue);
   await forEachUser(simulation, checkConvergence);
-  invariants.checkUnseenDefects(ledger);
+  serverInvariants.checkUnseenDefects(ledger);
   for (const id of inspectionIds)
-    invariants.checkServerState(ledger, await server.getDetail(team.head, id));
+    serverInvariants.checkServerState(
+      ledger,
+      await server.getDetail(team.head, id),
+    );
 
   for (const { phone } of devices) await phone.services.stop();
   return ledger;
+}
+
+/** Runs before any relaunch, since a launch would restart a stalled queue. */
+async function checkQueuesDrainOnTimers({ network, devices }: Simulation) {
+  await network.flush();
+  for (const { phone } of devices) phone.clock.advance(LONGEST_BACKOFF_MS);
+  await network.flush();
+  const entries = devices.flatMap(deviceInvariants.listWaitingEntries);
+  expect(entries, "entries that did not drain on timers").toEqual([]);
 }
 
 async function forEachUser(
@@ -75,17 +93,16 @@ async function checkOutcomesAndClearQueue(
 ) {
   const { ledger, network } = simulation;
   const { phone } = device;
-  const waitingEntries = phone.queue.filter(
-    ({ status, kind }) => status === "waiting" && kind !== "completion",
-  );
+  const waitingEntries = deviceInvariants.listWaitingEntries(device);
   expect(waitingEntries, "entries that did not drain").toEqual([]);
 
-  for (const edit of ledger.edits) {
-    if (edit.deviceIndex !== device.index || edit.staffId !== user.id) continue;
-    if (!edit.isSaved) continue;
-    invariants.checkEditOutcome(ledger, device, edit);
-    await invariants.checkPhotoOutcomes(simulation, device, edit);
+  const isOwn = ({ deviceIndex, staffId }: Origin) =>
+    deviceIndex === device.index && staffId === user.id;
+  for (const edit of ledger.edits.filter(isOwn)) {
+    if (edit.isSaved) deviceInvariants.checkEditOutcome(ledger, device, edit);
   }
+  for (const photo of ledger.photos.filter(isOwn))
+    await deviceInvariants.checkPhotoOutcome(simulation, device, photo);
 
   // Discarding can release a completion, which may be rejected in turn.
   for (let round = 0; round < 3; round++) {
@@ -111,6 +128,6 @@ async function checkConvergence(
       void phone.workspace.loadInspection(id);
       await network.flush();
     }
-    invariants.checkViewMatchesServer(phone.state.viewsById[id]!, detail);
+    serverInvariants.checkViewMatchesServer(phone.state.viewsById[id]!, detail);
   }
 }

@@ -1,3 +1,4 @@
+import type { ItemState } from "@novosel/domain";
 import type { InspectionView } from "@novosel/mobile/offline/view/types";
 import type { Edit } from "./ledger.ts";
 import type { Device, Simulation } from "./simulationState.ts";
@@ -8,7 +9,7 @@ export interface ActionContext extends Simulation {
   view: InspectionView;
 }
 
-type EditDetails = Pick<Edit, "kind" | "entityId" | "text" | "photoIds">;
+type EditDetails = Pick<Edit, "kind" | "entityId" | "text">;
 
 /** Records the edit before it is made, because a killed app may have stored it without saying so. */
 async function recordEdit(
@@ -41,16 +42,24 @@ function pickOwnRemark(context: ActionContext) {
 }
 
 export async function changeItem(context: ActionContext) {
-  const { device, view } = context;
-  const item = pickElement(context, Object.values(view.itemsById))!;
+  const item = pickElement(context, Object.values(context.view.itemsById))!;
   const states = ["ok", "ok", "defect", "unchecked"] as const;
   const state = pickElement(
     context,
     states.filter((candidate) => candidate !== item.state),
   )!;
-  await recordEdit(context, { kind: "item", entityId: item.id }, () =>
+  await setItemState(context, item.id, state);
+}
+
+function setItemState(
+  context: ActionContext,
+  itemId: string,
+  state: ItemState,
+) {
+  const { device, view } = context;
+  return recordEdit(context, { kind: "item", entityId: itemId }, () =>
     device.phone.workspace.setItemStates(view.inspection.id, [
-      { itemId: item.id, state },
+      { itemId, state },
     ]),
   );
 }
@@ -88,19 +97,15 @@ export async function continueDraft(context: ActionContext) {
   }
   if (random.datatype.boolean(0.6)) {
     const uri = fileStorage.addSourceFile(photoBytes);
-    await workspace.addDraftPhoto(inspectionId, remarkId, uri);
+    const id = await workspace.addDraftPhoto(inspectionId, remarkId, uri);
+    const origin = { deviceIndex: device.index, staffId, inspectionId };
+    ledger.photos.push({ ...origin, id, remarkId });
   }
   if (random.datatype.boolean(0.2)) return;
 
   const text = `Edit ${ledger.edits.length} by ${staffId}`;
-  const { photosById } = workspace.getInspectionView(inspectionId)!;
-  const photoIds = getDrafts()
-    .find((candidate) => candidate.remarkId === remarkId)!
-    .photoIds.filter((id) => !photosById[id]);
-  await recordEdit(
-    context,
-    { kind: "remark", entityId: remarkId, text, photoIds },
-    () => workspace.saveRemark(inspectionId, remarkId, { text }),
+  await recordEdit(context, { kind: "remark", entityId: remarkId, text }, () =>
+    workspace.saveRemark(inspectionId, remarkId, { text }),
   );
 }
 
@@ -121,10 +126,17 @@ export async function removePhoto(context: ActionContext) {
   await device.phone.workspace.removePhoto(view.inspection.id, photo.id);
 }
 
+/** Usually clears the blocking items first, or hardly any completion would reach the server. */
 export async function completeInspection(context: ActionContext) {
-  const { device, view, team } = context;
+  const { device, view, team, random } = context;
   const { id } = view.inspection;
   if (!view.isEditable) return;
+  if (random.datatype.boolean(0.7)) {
+    for (const item of Object.values(view.itemsById)) {
+      if (item.state !== "ok" && item.remarkIds.length === 0)
+        await setItemState(context, item.id, "ok");
+    }
+  }
   await recordEdit(context, { kind: "completion", entityId: id }, () =>
     device.phone.workspace.completeInspection(id, team.head.id),
   );

@@ -16,6 +16,8 @@ export function createManualClock(
 
     getTime: () => startTime + elapsedMs + clock.skewMs,
 
+    hasTimers: () => timers.size > 0,
+
     startTimer(callback: () => void, delayMs: number) {
       const timer = { dueAtMs: elapsedMs + delayMs, callback };
       timers.add(timer);
