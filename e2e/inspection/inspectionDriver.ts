@@ -88,14 +88,19 @@ export class InspectionDriver {
     }).toPass({ intervals: [200], timeout: 20_000 });
   }
 
+  async markItem(state: "ok" | "defect", itemText: string): Promise<void> {
+    const button = this.getStateButton(state, itemText);
+    await button.click();
+    await expect(button).toBeChecked();
+  }
+
   /** Resolves once the mark is stored in the outbox; the button shows it before that. */
   async markItemOffline(
     state: "ok" | "defect",
     itemText: string,
   ): Promise<void> {
-    const button = this.getStateButton(state, itemText);
-    await button.click();
-    await expect(button).toHaveAccessibleName(
+    await this.markItem(state, itemText);
+    await expect(this.getStateButton(state, itemText)).toHaveAccessibleName(
       new RegExp(this.t("syncQueue.status.waiting")),
     );
   }
