@@ -30,9 +30,10 @@ export function createDateFormatters(locale: string, t: TFunction) {
     return dateFormat.format(new Date(timestamp));
   }
 
-  /** "11 Jan, 09:41" */
+  /** "11 Jan, 09:41", with no line break inside the day. */
   function formatDateTime(timestamp: string): string {
-    return `${dayFormat.format(new Date(timestamp))}, ${formatTime(timestamp)}`;
+    const day = dayFormat.format(new Date(timestamp)).replace(" ", "\u00a0");
+    return `${day}, ${formatTime(timestamp)}`;
   }
 
   /** "2027-01" gives "January 2027". */

@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
 } from "../components/ui";
+import { useWindowLayout } from "../hooks/useWindowLayout";
 import { selectComparedUnitCount } from "../store/catalog/selectors";
 import { useAppSelector } from "../store/hooks";
 import { colors, radii, sizes, spacing } from "../theme";
@@ -68,6 +69,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   const badgeCount = useAppSelector((state) =>
     name === "Compare" ? selectComparedUnitCount(state) : 0,
   );
+  const { isCompact } = useWindowLayout();
   const { labelKey, icon } = TABS[name];
   const label = t(`common.tabs.${labelKey}`);
   const color = isSelected ? "navy" : "textSecondary";
@@ -98,6 +100,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
+        style={isCompact && styles.compactLabel}
       >
         {label}
       </Text>
@@ -121,6 +124,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs + 2,
   },
   indicator: { width: 56, height: 30, borderRadius: radii.round },
+  compactLabel: { letterSpacing: -0.5 },
   selectedIndicator: { backgroundColor: colors.tintStrong },
   badge: { position: "absolute", top: 2, left: "50%", marginLeft: spacing.sm },
 });
