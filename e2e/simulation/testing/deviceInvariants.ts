@@ -55,7 +55,9 @@ export function checkLiveness({ network }: Simulation, device: Device): void {
 /** The edit was applied, or its user can see why not, or has discarded or replaced it. */
 export function checkEditOutcome(ledger: Ledger, device: Device, edit: Edit) {
   const description = JSON.stringify(edit);
-  const receipts = ledger.receipts.filter((r) => isOperationOf(edit, r));
+  const receipts = ledger.receipts.filter((receipt) =>
+    isOperationOf(edit, receipt),
+  );
   const { queue } = device.phone;
   if (isCompletionWaitingForUser(queue, edit)) return;
   expect(receipts, `sent: ${description}`).not.toEqual([]);
@@ -64,7 +66,9 @@ export function checkEditOutcome(ledger: Ledger, device: Device, edit: Edit) {
   const isReported = receipts.some(
     ({ operation: { id } }) =>
       ledger.discardedIds.has(id) ||
-      queue.some((e) => "operationIds" in e && e.operationIds.includes(id)),
+      queue.some(
+        (entry) => "operationIds" in entry && entry.operationIds.includes(id),
+      ),
   );
   const isSupersededText =
     edit.kind === "remark" &&
@@ -75,11 +79,15 @@ export function checkEditOutcome(ledger: Ledger, device: Device, edit: Edit) {
 
 /** A completion, also a retried one, is held back until the user deals with the rejected edits. */
 function isCompletionWaitingForUser(queue: QueueEntry[], edit: Edit): boolean {
-  const entries = queue.filter((e) => e.inspectionId === edit.inspectionId);
+  const entries = queue.filter(
+    (entry) => entry.inspectionId === edit.inspectionId,
+  );
   return (
     edit.kind === "completion" &&
-    entries.some((e) => e.kind === "completion" && e.status === "waiting") &&
-    entries.some((e) => e.status === "rejected")
+    entries.some(
+      (entry) => entry.kind === "completion" && entry.status === "waiting",
+    ) &&
+    entries.some((entry) => entry.status === "rejected")
   );
 }
 

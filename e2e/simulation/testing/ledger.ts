@@ -97,7 +97,9 @@ export class Ledger {
     const previousCount = this.receipts.length;
     for (const operation of operations) {
       const result = results.find(({ id }) => id === operation.id)!;
-      const receipt = this.receipts.find((r) => r.result.id === operation.id);
+      const receipt = this.receipts.find(
+        (candidate) => candidate.result.id === operation.id,
+      );
       if (receipt) expect(result, "result of a replay").toEqual(receipt.result);
       else
         this.receipts.push({

@@ -111,7 +111,10 @@ export class AssignedListLoader {
       .filter((record) => !assignedIds.has(record.snapshot.id));
     const oldRecords = unassignedRecords
       .filter((record) => record.isAccessible)
-      .sort((a, b) => Date.parse(b.fetchedAt) - Date.parse(a.fetchedAt))
+      .sort(
+        (left, right) =>
+          Date.parse(right.fetchedAt) - Date.parse(left.fetchedAt),
+      )
       .slice(MAX_UNASSIGNED_RECORDS);
     const inaccessibleRecords = unassignedRecords.filter(
       (record) => !record.isAccessible,

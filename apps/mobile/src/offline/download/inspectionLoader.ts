@@ -82,7 +82,10 @@ export class InspectionLoader {
     const storedTemplate = records
       .getAll()
       .map((record) => record.template)
-      .find((t) => t.id === templateId && t.version === templateVersion);
+      .find(
+        (template) =>
+          template.id === templateId && template.version === templateVersion,
+      );
     return storedTemplate ?? fetchTemplate(client, templateId, templateVersion);
   }
 

@@ -25,7 +25,9 @@ export function findDraft(
 ): RemarkDraft | undefined {
   return "remarkId" in target
     ? drafts.find((draft) => draft.remarkId === target.remarkId)
-    : drafts.find((d) => d.isNewRemark && d.itemId === target.itemId);
+    : drafts.find(
+        (draft) => draft.isNewRemark && draft.itemId === target.itemId,
+      );
 }
 
 /** Keeps the target's existing draft, and moves its pin if the target names a position. */
@@ -107,7 +109,9 @@ export function addDraftPhoto(
 ): InspectionRecord {
   const { remarkId } = photo;
   const draft = findDraft(context.record, { remarkId });
-  const draftView = context.view.drafts.find((d) => d.remarkId === remarkId);
+  const draftView = context.view.drafts.find(
+    (draft) => draft.remarkId === remarkId,
+  );
   if (!draft || !draftView) throw new EditRefusedError("remark_not_found");
   if (draftView.photoIds.length >= MAX_PHOTOS_PER_REMARK)
     throw new EditRefusedError("too_many_photos");
@@ -149,6 +153,8 @@ function changeDraft(
     hasChanges: true,
     updatedAt: timestamp,
   };
-  const drafts = record.drafts.map((d) => (d === draft ? nextDraft : d));
+  const drafts = record.drafts.map((candidate) =>
+    candidate === draft ? nextDraft : candidate,
+  );
   return { ...record, drafts };
 }

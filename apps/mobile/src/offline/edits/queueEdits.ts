@@ -17,7 +17,9 @@ export function retryOperations(
 ): InspectionRecord {
   const ids = new Set(operationIds);
   return context.record.outbox
-    .filter((e) => e.status === "rejected" && ids.has(e.operation.id))
+    .filter(
+      (entry) => entry.status === "rejected" && ids.has(entry.operation.id),
+    )
     .reduce(
       (record, entry) => retryEntry({ ...context, record }, entry),
       context.record,
@@ -44,7 +46,9 @@ export function discardOperations(
   );
   const neededPhotoIds = new Set([
     ...listQueuedPhotoIds(outbox),
-    ...record.snapshot.remarks.flatMap((r) => r.photos.map(({ id }) => id)),
+    ...record.snapshot.remarks.flatMap((remark) =>
+      remark.photos.map(({ id }) => id),
+    ),
   ]);
   const discardedPhotoIds = listQueuedPhotoIds(record.outbox).filter(
     (id) => !neededPhotoIds.has(id),

@@ -49,7 +49,9 @@ export function saveRemark(
   remarkId: string,
 ): InspectionRecord {
   const { record, view, timestamp } = context;
-  const draft = record.drafts.find((d) => d.remarkId === remarkId);
+  const draft = record.drafts.find(
+    (candidate) => candidate.remarkId === remarkId,
+  );
   if (!draft) {
     const isRepeatedSave = remarkId in view.remarksById;
     if (isRepeatedSave) return record;
@@ -97,9 +99,13 @@ export function enqueueRemarkChange(
     .filter(isRemarkUpsert)
     .map((operation): RemarkChange => operation.payload)
     .concat(change);
-  const removedIds = [...new Set(changes.flatMap((c) => c.removedPhotoIds))];
+  const removedIds = [
+    ...new Set(changes.flatMap((remarkChange) => remarkChange.removedPhotoIds)),
+  ];
   const nextRecord = dropPhotos(record, removedIds);
-  const addedIds = [...new Set(changes.flatMap((c) => c.addedPhotoIds))];
+  const addedIds = [
+    ...new Set(changes.flatMap((remarkChange) => remarkChange.addedPhotoIds)),
+  ];
 
   const operation: RemarkUpsert = {
     ...createOperationHeader(context, remarkId),
@@ -113,7 +119,8 @@ export function enqueueRemarkChange(
     },
   };
   return enqueueOperations(nextRecord, [operation], {
-    isNewRemark: isNewRemark || earlierEntries.some((e) => e.isNewRemark),
+    isNewRemark:
+      isNewRemark || earlierEntries.some((entry) => entry.isNewRemark),
   });
 }
 

@@ -49,7 +49,9 @@ export function enqueueOperations(
  * A superseded remark edit stays: the editor does not show its text, so nothing replaced it.
  */
 function dropReplacedEntries(outbox: OutboxEntry[]): OutboxEntry[] {
-  const latestEntries = new Map(outbox.map((e) => [getEntityKey(e), e]));
+  const latestEntries = new Map(
+    outbox.map((entry) => [getEntityKey(entry), entry]),
+  );
   return outbox.filter(
     (entry) =>
       entry.status === "pending" ||
@@ -65,7 +67,9 @@ function getEntityKey({ operation }: OutboxEntry): string {
 /** Returns the operations of the next request. A completion goes alone, after everything else. */
 export function selectBatch({ outbox }: InspectionRecord): SyncOperation[] {
   const entries = listUnsettledEntries(outbox);
-  const edits = entries.filter((e) => e.operation.entity !== "inspection");
+  const edits = entries.filter(
+    (entry) => entry.operation.entity !== "inspection",
+  );
   const candidates = edits.length > 0 ? edits : entries;
 
   const batch: SyncOperation[] = [];

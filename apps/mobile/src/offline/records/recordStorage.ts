@@ -121,9 +121,17 @@ function mergeRecords(
   );
   return {
     ...current,
-    outbox: mergeById(recoveredEntries, current.outbox, (e) => e.operation.id),
+    outbox: mergeById(
+      recoveredEntries,
+      current.outbox,
+      (entry) => entry.operation.id,
+    ),
     photos: mergeById(recovered.photos, current.photos, (photo) => photo.id),
-    drafts: mergeById(recovered.drafts, current.drafts, (d) => d.remarkId),
+    drafts: mergeById(
+      recovered.drafts,
+      current.drafts,
+      (draft) => draft.remarkId,
+    ),
   };
 }
 

@@ -153,7 +153,9 @@ export class RecordStore {
     record: InspectionRecord,
     paths: string[],
   ) {
-    const usedPaths = new Set(listPhotoFiles(record).map((p) => p.localPath));
+    const usedPaths = new Set(
+      listPhotoFiles(record).map((photo) => photo.localPath),
+    );
     await Promise.allSettled(
       paths
         .filter((path) => !usedPaths.has(path))

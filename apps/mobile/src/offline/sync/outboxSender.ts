@@ -67,7 +67,9 @@ export class OutboxSender {
       if (!isPermanentFailure(error)) throw error;
       const rejection = { status: "rejected" as const, code: error.code };
       const results = operations.map(({ id }) => ({ id, ...rejection }));
-      return records.update(inspectionId, (r) => applyResults(r, results));
+      return records.update(inspectionId, (record) =>
+        applyResults(record, results),
+      );
     }
     await this.storeResponse(inspectionId, operations, response);
   }

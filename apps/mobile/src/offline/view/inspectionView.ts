@@ -36,7 +36,9 @@ export function buildInspectionView(
       isEditable: isEditable && remark.authorId === staff.id,
     }),
   );
-  const remarksById = Object.fromEntries(remarks.map((r) => [r.id, r]));
+  const remarksById = Object.fromEntries(
+    remarks.map((remark) => [remark.id, remark]),
+  );
 
   const { itemsById, progress, sectionProgressById } = buildChecklistView(
     template,
@@ -97,7 +99,9 @@ function buildHeader({
 function getCompletion({
   outbox,
 }: InspectionRecord): InspectionView["completion"] {
-  const entry = outbox.find((e) => e.operation.entity === "inspection");
+  const entry = outbox.find(
+    (candidate) => candidate.operation.entity === "inspection",
+  );
   if (!entry) return { status: "none", errorCode: null };
   const status = entry.status === "pending" ? "waiting" : "rejected";
   return { status, errorCode: entry.errorCode };

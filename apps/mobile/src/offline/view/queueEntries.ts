@@ -38,7 +38,9 @@ export function buildQueueEntries(
       inspectionId,
       unit,
       createdAt: entry.operation.createdAt,
-      operationIds: [entry, ...otherEntries].map((e) => e.operation.id),
+      operationIds: [entry, ...otherEntries].map(
+        (groupEntry) => groupEntry.operation.id,
+      ),
       ...getStatus(entry.status, entry.errorCode),
       ...describeEntries(entry, otherEntries, record, lookups),
     }),
@@ -85,7 +87,9 @@ export function buildUnreadableEntry(
 }
 
 export function countQueueEntries(entries: QueueEntry[]): SyncCounts {
-  const waitingCount = entries.filter((e) => e.status === "waiting").length;
+  const waitingCount = entries.filter(
+    (entry) => entry.status === "waiting",
+  ).length;
   return {
     waitingCount,
     failedCount: entries.length - waitingCount,
@@ -133,7 +137,9 @@ function describeEntries(
   const getItemText = (itemId: string) => itemsById[itemId]?.text ?? itemId;
 
   if (operation.entity === "itemResult") {
-    const operations: SyncOperation[] = otherEntries.map((e) => e.operation);
+    const operations: SyncOperation[] = otherEntries.map(
+      (entry) => entry.operation,
+    );
     const itemTexts = [operation, ...operations].map(({ entityId }) =>
       getItemText(entityId),
     );
@@ -171,7 +177,7 @@ function listSeparatePhotos({
   outbox,
   photos,
 }: InspectionRecord): LocalPhoto[] {
-  const rejectedEntries = outbox.filter((e) => e.status === "rejected");
+  const rejectedEntries = outbox.filter((entry) => entry.status === "rejected");
   const rejectedIds = new Set(listQueuedPhotoIds(rejectedEntries));
   return photos.filter(
     (photo) => photo.uploadState !== "done" && !rejectedIds.has(photo.id),

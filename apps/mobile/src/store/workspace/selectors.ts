@@ -118,7 +118,9 @@ export const selectSyncQueue = createSelector(
   (entries, uploadingPhotoId) => {
     const isUploading = (entry: QueueEntry) =>
       entry.kind === "photo" && entry.photoId === uploadingPhotoId;
-    const waitingEntries = entries.filter((e) => e.status === "waiting");
+    const waitingEntries = entries.filter(
+      (entry) => entry.status === "waiting",
+    );
     return {
       failed: entries.filter((entry) => entry.status !== "waiting"),
       uploading: waitingEntries.filter(isUploading),
