@@ -21,7 +21,7 @@ export const catalog: RussianTranslation<typeof english> = {
   complexes: {
     search: "Поиск по названию ЖК",
     clearSearch: "Очистить поиск",
-    noMatch: "Ничего не нашлось",
+    noMatch: "Ничего не найдено",
     noMatchHelp:
       "Нет ЖК с названием «{{query}}». Проверьте написание или сократите запрос.",
     empty: "Пока нет ни одного ЖК",

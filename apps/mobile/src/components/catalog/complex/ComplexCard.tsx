@@ -63,7 +63,6 @@ export const ComplexCard = memo(function ComplexCard({
       style={[gridStyles.cell, styles.card]}
     >
       <View style={styles.lines}>
-        {" "}
         <View style={styles.line}>
           <Text
             variant="control"

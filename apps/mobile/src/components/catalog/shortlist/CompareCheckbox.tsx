@@ -44,7 +44,6 @@ const CheckboxContent = memo(function CheckboxContent({
   const { t } = useTranslation();
   return (
     <>
-      {" "}
       <Text
         variant="metadata"
         weight={isListed ? "semibold" : "regular"}
