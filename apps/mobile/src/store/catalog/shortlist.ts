@@ -1,4 +1,4 @@
-import { unitSchema } from "@novosel/domain";
+import { MAX_COMPARED_UNITS, unitSchema } from "@novosel/domain";
 import { z } from "zod";
 
 /** The buyer's two lists of units: the compare set and the saved units. */
@@ -6,7 +6,10 @@ export const SHORTLIST_NAMES = ["compared", "saved"] as const;
 export type ShortlistName = (typeof SHORTLIST_NAMES)[number];
 
 /** The limit on saved units keeps their record below the 2 MB that Android can read back. */
-export const SHORTLIST_LIMITS = { compared: 4, saved: 300 } as const;
+export const SHORTLIST_LIMITS = {
+  compared: MAX_COMPARED_UNITS,
+  saved: 300,
+} as const;
 
 /** An entry holds a copy of its unit, so that the list outlives the response cache. */
 const shortlistEntrySchema = z.object({
