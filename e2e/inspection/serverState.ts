@@ -1,4 +1,9 @@
-import { type Database, inspections, itemResults } from "@novosel/database";
+import {
+  type Database,
+  inspections,
+  itemResults,
+  remarks,
+} from "@novosel/database";
 import { and, eq, sql } from "drizzle-orm";
 
 export async function getItemState(
@@ -19,6 +24,17 @@ export async function uncheckItem(
   itemId: string,
 ): Promise<void> {
   await database.delete(itemResults).where(matchItem(inspectionId, itemId));
+  await raiseRevision(database, inspectionId);
+}
+
+export async function deleteRemarks(
+  database: Database,
+  inspectionId: string,
+): Promise<void> {
+  await database
+    .update(remarks)
+    .set({ deleted: true })
+    .where(eq(remarks.inspectionId, inspectionId));
   await raiseRevision(database, inspectionId);
 }
 

@@ -1,3 +1,5 @@
+import { DEMO_IDS } from "@novosel/dev-fixtures/demoIds";
+import { deleteRemarks } from "../inspection/serverState.ts";
 import { expect, SURFACES_ITEM, test } from "./test.ts";
 
 test("new remark", async ({ page, app, t, editor, captureScreen }) => {
@@ -106,4 +108,24 @@ test("another author's remark", async ({ app, editor, captureScreen }) => {
   await editor.openRemark(1);
   await expect(editor.getPhoto(1, "done").locator("img")).toBeVisible();
   await captureScreen("remark-other-author");
+});
+
+test("remark that is deleted while it is shown", async ({
+  page,
+  app,
+  database,
+  t,
+  editor,
+  captureScreen,
+}) => {
+  await app.signIn("inspector");
+  await editor.openInspection("219");
+  await editor.openRemark(1);
+
+  await app.setAirplaneMode(true);
+  await deleteRemarks(database, DEMO_IDS.inspections.reassigned);
+  await app.setAirplaneMode(false);
+
+  await expect(page.getByText(t("remark.missing.title"))).toBeVisible();
+  await captureScreen("remark-deleted");
 });

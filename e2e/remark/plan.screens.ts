@@ -1,9 +1,8 @@
 import { InspectionDriver } from "../inspection/inspectionDriver.ts";
 import { expect, test } from "./test.ts";
 
-test.beforeEach(({ app }) => app.signIn("inspector"));
-
-test("plan with pins", async ({ t, editor, plan, captureScreen }) => {
+test("plan with pins", async ({ app, t, editor, plan, captureScreen }) => {
+  await app.signIn("inspector");
   await editor.openInspection("214");
   await plan.openFromChecklist();
   await captureScreen("plan-pins");
@@ -20,7 +19,15 @@ test("plan with pins", async ({ t, editor, plan, captureScreen }) => {
   await captureScreen("plan-placing-pin");
 });
 
-test("plan without pins", async ({ page, t, editor, plan, captureScreen }) => {
+test("plan without pins", async ({
+  page,
+  app,
+  t,
+  editor,
+  plan,
+  captureScreen,
+}) => {
+  await app.signIn("inspector");
   await editor.openInspection("37");
   await plan.openFromChecklist();
   await captureScreen("plan-no-pins");
@@ -40,7 +47,15 @@ test("plan without pins", async ({ page, t, editor, plan, captureScreen }) => {
   await captureScreen("plan-item-picker-no-results");
 });
 
-test("read-only plan", async ({ page, t, editor, plan, captureScreen }) => {
+test("read-only plan", async ({
+  page,
+  app,
+  t,
+  editor,
+  plan,
+  captureScreen,
+}) => {
+  await app.signIn("inspector");
   await new InspectionDriver(page, t).openHistory();
   await editor.openInspection("208");
   await plan.openFromChecklist();
@@ -49,4 +64,23 @@ test("read-only plan", async ({ page, t, editor, plan, captureScreen }) => {
   await plan.tap(await plan.measurePin(4));
   await expect(editor.getPhoto(1, "done").locator("img")).toBeVisible();
   await captureScreen("remark-completed-inspection");
+});
+
+test("plan that is not downloaded", async ({
+  page,
+  app,
+  api,
+  t,
+  editor,
+  captureScreen,
+}) => {
+  api.mediaStorage.objects.clear();
+  await app.signIn("inspector");
+  await editor.openInspection("214");
+  await expect(editor.getButton(t("inspection.checklist.plan"))).toBeVisible();
+  await app.setAirplaneMode(true);
+
+  await editor.getButton(t("inspection.checklist.plan")).click();
+  await expect(page.getByText(t("remark.plan.notDownloaded"))).toBeVisible();
+  await captureScreen("plan-not-downloaded");
 });

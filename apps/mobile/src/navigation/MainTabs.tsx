@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { RemarkDraftRestorer } from "../components/remark/RemarkDraftRestorer";
 import { CompareScreen } from "../screens/catalog/CompareScreen";
 import { SavedScreen } from "../screens/catalog/SavedScreen";
 import { InspectorHomeScreen } from "../screens/inspection/InspectorHomeScreen";
@@ -19,21 +20,24 @@ const INITIAL_TAB_BY_ROLE = {
 export function MainTabs() {
   const role = useCurrentStaff()?.role ?? "guest";
   return (
-    <Tabs.Navigator
-      initialRouteName={INITIAL_TAB_BY_ROLE[role]}
-      backBehavior="initialRoute"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {role !== "guest" && (
-        <Tabs.Screen name="Inspections" component={InspectorHomeScreen} />
-      )}
-      {role === "head" && (
-        <Tabs.Screen name="Team" component={TeamDashboardScreen} />
-      )}
-      <Tabs.Screen name="Catalog" component={CatalogNavigator} />
-      <Tabs.Screen name="Saved" component={SavedScreen} />
-      <Tabs.Screen name="Compare" component={CompareScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        initialRouteName={INITIAL_TAB_BY_ROLE[role]}
+        backBehavior="initialRoute"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {role !== "guest" && (
+          <Tabs.Screen name="Inspections" component={InspectorHomeScreen} />
+        )}
+        {role === "head" && (
+          <Tabs.Screen name="Team" component={TeamDashboardScreen} />
+        )}
+        <Tabs.Screen name="Catalog" component={CatalogNavigator} />
+        <Tabs.Screen name="Saved" component={SavedScreen} />
+        <Tabs.Screen name="Compare" component={CompareScreen} />
+      </Tabs.Navigator>
+      <RemarkDraftRestorer />
+    </>
   );
 }

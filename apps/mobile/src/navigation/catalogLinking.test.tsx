@@ -4,11 +4,11 @@ import { Linking } from "react-native";
 import {
   buildUnits,
   openUnit,
-  pressButton,
   renderUnitList,
 } from "../testing/catalog/catalogActions";
 import { createCatalogTestBed } from "../testing/catalog/catalogTestBed";
 import { relaunchApp, renderApp } from "../testing/renderApp";
+import { pressButton } from "../testing/userActions";
 
 const [UNIT] = buildUnits({});
 const UNIT_LINK = `novosel://units/${UNIT.id}`;

@@ -3,7 +3,7 @@ import {
   openInspection,
   renderStaffApp,
 } from "../testing/inspection/renderSignedInApp";
-import { pressButton } from "../testing/team/renderHeadApp";
+import { pressButton } from "../testing/userActions";
 import {
   buildInspectionDetail,
   buildRemark,

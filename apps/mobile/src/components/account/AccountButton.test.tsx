@@ -1,13 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import {
-  pressButton,
-  selectOption,
-} from "../../testing/inspection/checklistFixtures";
-import {
   findInspectionCard,
   openInspection,
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
+import { pressButton, selectOption } from "../../testing/userActions";
 
 const ACCOUNT_BUTTON = "Account: Anna Sokolova, AS";
 

@@ -1,16 +1,21 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCurrentStaff } from "../../store/workspace";
 import { sizes } from "../../theme";
-import { Avatar, commonStyles, getInitials, Touchable } from "../ui";
+import {
+  Avatar,
+  commonStyles,
+  getInitials,
+  Touchable,
+  useSheetState,
+} from "../ui";
 import { AccountSheet } from "./AccountSheet";
 
 /** The staff member's avatar, which opens the account sheet. A guest sees nothing. */
 export function AccountButton() {
   const { t } = useTranslation();
   const staff = useCurrentStaff();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
 
   if (staff === null) return null;
   return (
@@ -20,16 +25,12 @@ export function AccountButton() {
           name: staff.name,
           initials: getInitials(staff.name),
         })}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
         style={[commonStyles.centered, styles.button]}
       >
         <Avatar name={staff.name} isFilled />
       </Touchable>
-      <AccountSheet
-        staff={staff}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      <AccountSheet staff={staff} sheet={sheet} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { Staff } from "@novosel/domain";
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useEditFeedback } from "../../hooks/useEditFeedback";
@@ -13,47 +12,35 @@ import {
   ConfirmationSheet,
   LanguagePicker,
   Sheet,
+  type SheetState,
   Text,
+  useSheetState,
 } from "../ui";
 
 interface AccountSheetProps {
   staff: Staff;
-  isOpen: boolean;
-  onClose: () => void;
+  sheet: SheetState;
 }
 
 /** Each step starts when the sheet has left the screen: iOS presents one sheet at a time. */
-export function AccountSheet({ staff, isOpen, onClose }: AccountSheetProps) {
+export function AccountSheet({ staff, sheet }: AccountSheetProps) {
   const { t } = useTranslation();
   const services = useServices();
   const runEdit = useEditFeedback();
   const { unsyncedCount } = useSyncCounts();
-  const [isWarningOpen, setIsWarningOpen] = useState(false);
-  const nextStep = useRef<"warn" | "signOut" | null>(null);
+  const warningSheet = useSheetState();
 
-  function requestSignOut() {
-    nextStep.current = unsyncedCount > 0 ? "warn" : "signOut";
-    onClose();
-  }
-
-  function confirmSignOut() {
-    nextStep.current = "signOut";
-    setIsWarningOpen(false);
-  }
-
-  function runNextStep() {
-    if (nextStep.current === "warn") setIsWarningOpen(true);
-    if (nextStep.current === "signOut") void runEdit(services.staff.signOut());
-    nextStep.current = null;
+  function signOut() {
+    void runEdit(services.staff.signOut());
   }
 
   return (
     <>
       <Sheet
-        isOpen={isOpen}
+        isOpen={sheet.isOpen}
         title={t("account.title")}
-        onClose={onClose}
-        onDismissed={runNextStep}
+        onClose={sheet.close}
+        onDismissed={sheet.onDismissed}
       >
         <View style={styles.identity}>
           <Avatar name={staff.name} size={56} isFilled />
@@ -70,19 +57,21 @@ export function AccountSheet({ staff, isOpen, onClose }: AccountSheetProps) {
           label={t("account.signOut")}
           icon="log-out-outline"
           variant="danger"
-          onPress={requestSignOut}
+          onPress={() =>
+            sheet.closeThenRun(unsyncedCount > 0 ? warningSheet.open : signOut)
+          }
         />
       </Sheet>
       <ConfirmationSheet
-        isOpen={isWarningOpen}
+        isOpen={warningSheet.isOpen}
         title={t("account.signOutWarning.title")}
         message={t("account.signOutWarning.message", { count: unsyncedCount })}
         confirmLabel={t("account.signOutWarning.confirm")}
         cancelLabel={t("account.signOutWarning.cancel")}
         isDestructive
-        onConfirm={confirmSignOut}
-        onCancel={() => setIsWarningOpen(false)}
-        onDismissed={runNextStep}
+        onConfirm={() => warningSheet.closeThenRun(signOut)}
+        onCancel={warningSheet.close}
+        onDismissed={warningSheet.onDismissed}
       />
     </>
   );

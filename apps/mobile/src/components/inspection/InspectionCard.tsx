@@ -8,10 +8,16 @@ import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import type { AssignedInspection } from "../../store/workspace";
 import { radii, sizes, spacing } from "../../theme";
-import { commonStyles, Picture, Pill, Text, Touchable } from "../ui";
+import {
+  commonStyles,
+  Picture,
+  Pill,
+  StatusLabel,
+  Text,
+  Touchable,
+} from "../ui";
 import { DownloadButton } from "./DownloadButton";
 import { InspectionCardFooter, listFooterTexts } from "./InspectionCardFooter";
-import { StatusLabel } from "./StatusLabel";
 
 const STATUS_TONES = {
   assigned: "neutral",

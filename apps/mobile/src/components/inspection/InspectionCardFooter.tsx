@@ -6,9 +6,8 @@ import { useFormatters } from "../../hooks/useFormatters";
 import type { Formatters } from "../../i18n/formatters";
 import type { AssignedInspection } from "../../store/workspace";
 import { spacing } from "../../theme";
-import { commonStyles, ProgressBar, Text } from "../ui";
+import { commonStyles, ProgressBar, StatusLabel, Text } from "../ui";
 import { CheckedCount, formatCheckedCount } from "./CheckedCount";
-import { StatusLabel } from "./StatusLabel";
 
 /** Room for the card's Download button, which lies over the footer. */
 const DOWNLOAD_BUTTON_WIDTH = 124;

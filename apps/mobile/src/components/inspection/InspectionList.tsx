@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import {
   type ComponentProps,
   type ReactElement,
@@ -10,12 +9,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { spacing } from "../../theme";
-import { EmptyMessage, LoadFailure, OfflineBanner } from "../ui";
+import { EmptyMessage, List, LoadFailure, OfflineBanner } from "../ui";
 import { InspectionCard, type ListedInspection } from "./InspectionCard";
 import { InspectionListSkeleton } from "./InspectionListSkeleton";
 
 const PLACEHOLDER_HEIGHT = 420;
-const COMPACT_PLACEHOLDER_HEIGHT = 340;
+const COMPACT_PLACEHOLDER_HEIGHT = 280;
 
 export interface InspectionListProps {
   /** Null until the first load succeeds. */
@@ -51,7 +50,8 @@ export function InspectionList({
 }: InspectionListProps) {
   const insets = useSafeAreaInsets();
   const { columnCount, isCompact } = useWindowLayout();
-  const { refreshing, onRefresh } = usePullToRefresh(refresh);
+  const { refreshing: isRetrying, onRefresh: retry } =
+    usePullToRefresh(refresh);
 
   const renderCard = useCallback(
     ({ item, index }: { item: ListedInspection; index: number }) => (
@@ -79,8 +79,9 @@ export function InspectionList({
         {failure ? (
           <LoadFailure
             isOffline={failure.isOffline}
-            isRetrying={refreshing}
-            onRetry={onRefresh}
+            hasIllustration={!isCompact}
+            isRetrying={isRetrying}
+            onRetry={retry}
           />
         ) : (
           <InspectionListSkeleton />
@@ -90,20 +91,20 @@ export function InspectionList({
   }
 
   return (
-    <FlashList
+    <List
       testID="inspection-list"
       tabIndex={0}
       data={inspections ?? []}
       renderItem={renderCard}
       keyExtractor={getInspectionId}
       numColumns={columnCount}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       ListHeaderComponent={
         <>
           {header}
           {hasOfflineBanner && inspections && failure && fetchedAt && (
             <View style={styles.banner}>
-              <OfflineBanner fetchedAt={fetchedAt} onRetry={onRefresh} />
+              <OfflineBanner fetchedAt={fetchedAt} onRetry={retry} />
             </View>
           )}
         </>
@@ -113,8 +114,7 @@ export function InspectionList({
       contentContainerStyle={{
         paddingBottom: spacing.lg + (hasBottomInset ? insets.bottom : 0),
       }}
-      refreshing={refreshing}
-      onRefresh={onRefresh}
+      onRefresh={refresh}
       onEndReached={onEndReached}
     />
   );

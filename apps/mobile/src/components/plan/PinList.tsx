@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 import { RemarkRow } from "../remark/RemarkRow";
-import { EmptyState } from "../ui";
+import { EmptyState, List } from "../ui";
 import type { Pin } from "./pinGeometry";
 
 interface PinListProps {
@@ -22,10 +21,10 @@ export function PinList({ inspectionId, pins }: PinListProps) {
       />
     );
   return (
-    <FlashList
+    <List
       data={pins}
       keyExtractor={(pin) => pin.remarkId}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <RemarkRow inspectionId={inspectionId} remarkId={item.remarkId} />

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { sizes } from "../../theme";
 import { commonStyles, Picture } from "../ui";
 import { useAspectRatio } from "../viewer/useAspectRatio";
-import type { Point, Size } from "../viewer/zoomGeometry";
+import type { Point } from "../viewer/zoomGeometry";
 import { ZoomSurface, type ZoomSurfaceHandle } from "../viewer/ZoomSurface";
-import { findPinAt, isOnPlan, type Pin, PIN_SIZE } from "./pinGeometry";
+import { type Pin, PIN_SIZE } from "./pinGeometry";
 import { type CurrentPin, PinLayer } from "./PinLayer";
 import { usePlacementActions } from "./usePlacementActions";
+import { usePlanTaps } from "./usePlanTaps";
 
 interface PlanCanvasProps {
   ref: Ref<ZoomSurfaceHandle>;
@@ -19,8 +20,8 @@ interface PlanCanvasProps {
   /** Narrows the pins' touch targets to their visible size, so that a pin can be placed beside another. */
   isPlacing: boolean;
   onPinPress: (remarkId: string) => void;
-  /** Undefined when the plan is read-only. */
-  onPlace?: (point: Point) => void;
+  /** Undefined when the plan is read-only. A null point removes the pin. */
+  onPlace?: (point: Point | null) => void;
 }
 
 export function PlanCanvas({
@@ -36,13 +37,13 @@ export function PlanCanvas({
   const { aspectRatio, onLoad } = useAspectRatio();
   const placementProps = usePlacementActions(currentPin, onPlace);
   const isLoaded = aspectRatio !== null;
-
-  function handleTap(point: Point, zoomedPlanSize: Size) {
-    const targetSize = isPlacing ? PIN_SIZE : sizes.inspectionTouchTarget;
-    const pin = findPinAt(pins, point, zoomedPlanSize, targetSize / 2);
-    if (pin) onPinPress(pin.remarkId);
-    else if (isOnPlan(point)) onPlace?.(point);
-  }
+  const tapHandlers = usePlanTaps({
+    pins,
+    pinTargetSize: isPlacing ? PIN_SIZE : sizes.inspectionTouchTarget,
+    placedPoint: currentPin,
+    onPinPress,
+    onPlace,
+  });
 
   return (
     <View
@@ -56,7 +57,7 @@ export function PlanCanvas({
         ref={ref}
         aspectRatio={aspectRatio}
         padding={PIN_SIZE / 2}
-        onTap={isLoaded ? handleTap : undefined}
+        {...(isLoaded && tapHandlers)}
       >
         {(scale) => (
           <>

@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { useRemarkDrafts } from "../../store/workspace";
 
 /**
- * Closing the editor removes its draft, so a draft that exists while the home screen is focused
+ * Closing the editor removes its draft, so a draft that exists while the tabs are focused
  * belongs to an editor that was interrupted: the app was killed, or the session expired.
  */
 export function RemarkDraftRestorer() {

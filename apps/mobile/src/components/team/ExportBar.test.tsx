@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildStaffReward } from "../../testing/team/builders";
 import {
   createHeadTestBed,
-  pressButton,
   renderHeadApp,
 } from "../../testing/team/renderHeadApp";
+import { pressButton } from "../../testing/userActions";
 
 async function waitForSharedFile({ sharing }) {
   await waitFor(() => expect(sharing.files).toHaveLength(1));

@@ -15,6 +15,7 @@ import {
   Button,
   commonStyles,
   ConfirmationSheet,
+  useSheetState,
   useShowToast,
 } from "../ui";
 
@@ -40,9 +41,7 @@ export function ExportBar({ month, rewards }: ExportBarProps) {
   const { runShare, isSharing } = useShareAction(t("team.export.failed"));
   // A copy, so that the file holds the figures that the warning described.
   const [staleExport, setStaleExport] = useState<StaleExport | null>(null);
-  const [warning, setWarning] = useState<"open" | "confirmed" | "cancelled">(
-    "cancelled",
-  );
+  const warningSheet = useSheetState();
 
   function shareCsv(baseName: string, rows: StaffReward[]) {
     const [{ decimalSeparator }] = getLocales();
@@ -60,7 +59,7 @@ export function ExportBar({ month, rewards }: ExportBarProps) {
       showToast({ message: t("team.export.empty"), isAboveBothBars: true });
     } else if (latestRows === null) {
       setStaleExport({ month, rows: storedRows, fetchedAt });
-      setWarning("open");
+      warningSheet.open();
     } else {
       await shareCsv(t("team.export.fileName", { month }), latestRows);
     }
@@ -88,17 +87,17 @@ export function ExportBar({ month, rewards }: ExportBarProps) {
       </BottomBar>
       {staleExport && (
         <ConfirmationSheet
-          isOpen={warning === "open"}
+          isOpen={warningSheet.isOpen}
           title={t("team.export.staleTitle")}
           message={t("team.export.staleMessage", {
             fetchedAt: formatDateTime(staleExport.fetchedAt),
           })}
           confirmLabel={t("team.export.staleConfirm")}
-          onConfirm={() => setWarning("confirmed")}
-          onCancel={() => setWarning("cancelled")}
-          onDismissed={() => {
-            if (warning === "confirmed") exportStaleRows(staleExport);
-          }}
+          onConfirm={() =>
+            warningSheet.closeThenRun(() => exportStaleRows(staleExport))
+          }
+          onCancel={warningSheet.close}
+          onDismissed={warningSheet.onDismissed}
         />
       )}
     </>

@@ -47,8 +47,13 @@ export const RewardRow = memo(function RewardRow({
         navigation.navigate("EmployeeDetail", { staffId: staff.id, month })
       }
     >
+      {isCompact && (
+        <Text weight="semibold" style={styles.fullWidthName}>
+          {staff.name}
+        </Text>
+      )}
       <View style={commonStyles.fill}>
-        <Text weight="semibold">{staff.name}</Text>
+        {!isCompact && <Text weight="semibold">{staff.name}</Text>}
         <Text variant="metadata" color="textSecondary">
           {isCompact ? details.join("\n") : joinDetails(...details)}
         </Text>
@@ -133,7 +138,14 @@ const compactColumns = StyleSheet.create({
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs + 2 },
-  row: { minHeight: 56, paddingVertical: spacing.sm },
+  row: {
+    minHeight: 56,
+    flexWrap: "wrap",
+    alignContent: "center",
+    rowGap: 0,
+    paddingVertical: spacing.sm,
+  },
+  fullWidthName: { width: "100%" },
   figures: { flexDirection: "row-reverse" },
   reward: { gap: spacing.xs },
 });

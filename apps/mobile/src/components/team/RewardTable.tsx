@@ -1,12 +1,10 @@
 import { sortRewards, type StaffReward, sumRewards } from "@novosel/domain";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import type { ResourceState } from "../../hooks/useResource";
 import { spacing } from "../../theme";
-import { Banner } from "../ui";
+import { Banner, List } from "../ui";
 import { RowsSkeleton } from "./DashboardSkeleton";
 import { RateNote } from "./RateNote";
 import { RetryBanner } from "./RetryBanner";
@@ -30,18 +28,17 @@ export function RewardTable({
 }: RewardTableProps) {
   const { data, failure, refresh } = rewards;
   const { t } = useTranslation();
-  const pullToRefresh = usePullToRefresh(onRefresh);
   const rows = useMemo(() => sortRewards(data ?? []), [data]);
   const summary = data && sumRewards(data);
   const maxReward = rows[0]?.reward ?? 0;
 
   return (
-    <FlashList
-      {...pullToRefresh}
+    <List
+      onRefresh={onRefresh}
       data={rows}
       keyExtractor={({ staff }) => staff.id}
       renderItem={({ item }) => <RewardRow row={item} maxReward={maxReward} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -7,7 +7,7 @@ import { ScrollArea } from "./ScrollArea";
 import { Text } from "./Text";
 
 interface EmptyStateProps {
-  illustration: IllustrationName;
+  illustration: IllustrationName | null;
   title: string;
   message: string;
   /** Buttons that say what to do next. */
@@ -34,7 +34,7 @@ export function EmptyMessage({
 }: Omit<EmptyStateProps, "children">) {
   return (
     <View style={styles.message}>
-      <Illustration name={illustration} />
+      {illustration !== null && <Illustration name={illustration} />}
       <Text
         role="heading"
         variant="price"

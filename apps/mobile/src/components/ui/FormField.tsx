@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 import { commonStyles } from "./commonStyles";
-import { Icon } from "./Icon";
+import { StatusLabel } from "./StatusLabel";
 import { Text } from "./Text";
 
 interface FormFieldProps {
@@ -28,16 +28,8 @@ export function FormField({ label, hint, error, children }: FormFieldProps) {
       </View>
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" style={commonStyles.row}>
-          <Icon name="alert-circle" size={16} color="errorFill" />
-          <Text
-            variant="metadata"
-            weight="medium"
-            color="error"
-            style={commonStyles.fill}
-          >
-            {error}
-          </Text>
+        <View role="alert" aria-live="polite">
+          <StatusLabel label={error} icon="alert-circle" color="error" />
         </View>
       ) : null}
     </View>

@@ -6,6 +6,8 @@ interface LoadFailureProps {
   isOffline: boolean;
   /** Replaces the general explanation of the offline state. */
   offlineMessage?: string;
+  /** False where the picture would push Retry off a small screen. */
+  hasIllustration?: boolean;
   isRetrying?: boolean;
   onRetry: () => void;
 }
@@ -14,13 +16,15 @@ interface LoadFailureProps {
 export function LoadFailure({
   isOffline,
   offlineMessage,
+  hasIllustration = true,
   isRetrying,
   onRetry,
 }: LoadFailureProps) {
   const { t } = useTranslation();
+  const illustration = isOffline ? "offline" : "construct-outline";
   return (
     <EmptyState
-      illustration={isOffline ? "offline" : "construct-outline"}
+      illustration={hasIllustration ? illustration : null}
       title={t(isOffline ? "common.noConnection" : "common.loadFailed")}
       message={
         isOffline

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
-import { Modal, Platform } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { Platform } from "react-native";
+import { FullScreenModal } from "./FullScreenModal";
 import { SheetPanel } from "./SheetPanel";
 
 interface SheetProps {
@@ -18,7 +18,6 @@ interface SheetProps {
 }
 
 export function Sheet({ isOpen, onDismissed, ...panelProps }: SheetProps) {
-  const isMotionReduced = useReducedMotion();
   const wasOpen = useRef(isOpen);
   const reportDismissal = useEffectEvent(() => onDismissed?.());
 
@@ -30,18 +29,13 @@ export function Sheet({ isOpen, onDismissed, ...panelProps }: SheetProps) {
   }, [isOpen]);
 
   return (
-    <Modal
+    <FullScreenModal
       visible={isOpen}
       aria-label={panelProps.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={panelProps.onClose}
       onDismiss={onDismissed}
     >
       <SheetPanel {...panelProps} />
-    </Modal>
+    </FullScreenModal>
   );
 }

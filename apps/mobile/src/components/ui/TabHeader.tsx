@@ -30,6 +30,7 @@ export function TabHeader({
           variant="title"
           color="navy"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
         >
           {title}

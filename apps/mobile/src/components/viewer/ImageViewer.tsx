@@ -1,13 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "../../services";
 import { colors, sizes, spacing } from "../../theme";
-import { commonStyles, IconButton, Text } from "../ui";
+import { commonStyles, FullScreenModal, IconButton, Text } from "../ui";
 import { ViewerPage, type ViewerPictureProps } from "./ViewerPage";
 
 interface ImageViewerProps<Image> {
@@ -21,20 +20,14 @@ interface ImageViewerProps<Image> {
 
 /** Full-screen, paged and zoomable images. */
 export function ImageViewer<Image>(props: ImageViewerProps<Image>) {
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
+    <FullScreenModal
       visible={props.openedIndex !== null}
       aria-label={props.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={props.onClose}
     >
       <ViewerContent {...props} />
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { isDoubleTap, type Tap } from "./doubleTap";
 import {
   clampTranslation,
   FITTED_TRANSFORM,
@@ -19,23 +20,22 @@ import {
 } from "./zoomGeometry";
 
 const DOUBLE_TAP_SCALE = 2.5;
-/** A single tap is reported after this delay. */
-const DOUBLE_TAP_DELAY_MS = 250;
 // A gloved finger slides further and rests longer than a bare one.
 const MAX_TAP_DISTANCE = 16;
 const MAX_TAP_DURATION_MS = 1000;
-const MAX_DOUBLE_TAP_DISTANCE = 40;
 const TRANSITION = { duration: 200 };
 
 export interface ZoomCallbacks {
   /** imagePoint is in fractions of the image, and outside 0 to 1 for a tap beside it. */
   onTap?: (imagePoint: Point, zoomedImageSize: Size) => void;
+  /** onTap has already reported the first of the two taps. */
+  onDoubleTap?: () => void;
   onZoomChange?: (isZoomed: boolean) => void;
 }
 
 export function useZoom(
   layout: ZoomLayout,
-  { onTap, onZoomChange }: ZoomCallbacks,
+  { onTap, onDoubleTap, onZoomChange }: ZoomCallbacks,
 ) {
   // Separate values, so that panning does not update the styles that depend on scale alone.
   const scale = useSharedValue(MIN_SCALE);
@@ -45,6 +45,7 @@ export function useZoom(
     scale: MIN_SCALE,
     imagePoint: { x: 0, y: 0 },
   });
+  const previousTap = useSharedValue<Tap | null>(null);
   const [isZoomed, setIsZoomed] = useState(false);
 
   const transformStyle = useAnimatedStyle(() => ({
@@ -144,41 +145,28 @@ export function useZoom(
       );
     });
 
-  const doubleTap = Gesture.Tap()
-    .withTestId("zoom-double-tap")
-    .numberOfTaps(2)
-    .maxDelay(DOUBLE_TAP_DELAY_MS)
-    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
-    .onStart(({ x, y }) => {
-      const imagePoint = toImagePoint({ x, y }, getTransform(), layout);
-      animateTransform(
-        zoomToPoint(
-          imagePoint,
-          { x, y },
-          isZoomed ? MIN_SCALE : DOUBLE_TAP_SCALE,
-          layout,
-        ),
-      );
-    });
-
-  const singleTap = Gesture.Tap()
+  const tap = Gesture.Tap()
     .withTestId("zoom-tap")
-    .enabled(onTap !== undefined)
     .maxDuration(MAX_TAP_DURATION_MS)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
-      scheduleOnRN(
-        reportTap,
-        toImagePoint({ x, y }, getTransform(), layout),
-        scale.get(),
-      );
+      const currentTap = { x, y, time: Date.now() };
+      const imagePoint = toImagePoint(currentTap, getTransform(), layout);
+      if (isDoubleTap(previousTap.get(), currentTap)) {
+        previousTap.set(null);
+        const nextScale = isZoomed ? MIN_SCALE : DOUBLE_TAP_SCALE;
+        animateTransform(
+          zoomToPoint(imagePoint, currentTap, nextScale, layout),
+        );
+        if (onDoubleTap) scheduleOnRN(onDoubleTap);
+      } else {
+        previousTap.set(currentTap);
+        scheduleOnRN(reportTap, imagePoint, scale.get());
+      }
     });
 
   return {
-    gesture: Gesture.Race(
-      Gesture.Simultaneous(pinch, pan),
-      Gesture.Exclusive(doubleTap, singleTap),
-    ),
+    gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), tap),
     transformStyle,
     scale,
     isZoomed,

@@ -1,5 +1,6 @@
 export const remark = {
   title: "Remark {{number}}",
+  unnumberedTitle: "Remark",
   newTitle: "New remark",
   number: "No. {{number}}",
   description: "Description",

@@ -3,6 +3,7 @@ import type { RussianTranslation } from "../russianTranslation";
 
 export const remark: RussianTranslation<typeof english> = {
   title: "Замечание {{number}}",
+  unnumberedTitle: "Замечание",
   newTitle: "Новое замечание",
   number: "№ {{number}}",
   description: "Описание",

@@ -4,16 +4,13 @@ import {
   screen,
 } from "@testing-library/react-native";
 import {
-  pressButton,
-  selectOption,
-} from "../../testing/inspection/checklistFixtures";
-import {
   createStaffTestBed,
   findInspectionCard,
   openInspection,
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
 import { renderApp } from "../../testing/renderApp";
+import { pressButton, selectOption } from "../../testing/userActions";
 import { buildStaff } from "../../testing/workspace/builders";
 import { createDeferred } from "../../testing/workspace/setUpWorkspace";
 import { STAFF_PASSWORD } from "../../testing/workspace/fakeStaffApi";

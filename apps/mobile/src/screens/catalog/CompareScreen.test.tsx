@@ -3,13 +3,13 @@ import {
   buildUnits,
   openTab,
   openUnit,
-  pressButton,
   pullToRefresh,
   renderUnitList,
   toggleCompared,
 } from "../../testing/catalog/catalogActions";
 import { renderCatalog } from "../../testing/catalog/catalogTestBed";
 import { relaunchApp } from "../../testing/renderApp";
+import { pressButton } from "../../testing/userActions";
 
 const UNITS = buildUnits(
   { areaM2: 10, characteristics: [{ label: "View", value: "Park" }] },

@@ -5,11 +5,10 @@ import {
   buildUnits,
   listUnitNumbers,
   openComplex,
-  pressButton,
-  pressControl,
 } from "../../testing/catalog/catalogActions";
 import { renderCatalog } from "../../testing/catalog/catalogTestBed";
 import { relaunchApp } from "../../testing/renderApp";
+import { pressButton, pressControl } from "../../testing/userActions";
 
 const UNITS = buildUnits(
   { rooms: 0, areaM2: 25 },

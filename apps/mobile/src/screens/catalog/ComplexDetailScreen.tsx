@@ -3,8 +3,12 @@ import { COMPLEXES_RESOURCE } from "../../api/catalog";
 import { ComplexNotFound } from "../../components/catalog/complex/ComplexNotFound";
 import { ComplexOverview } from "../../components/catalog/complex/ComplexOverview";
 import { DetailSkeleton } from "../../components/catalog/DetailSkeleton";
-import { BottomInset } from "../../components/catalog/BottomInset";
-import { ResourceView, Screen, ScreenHeader } from "../../components/ui";
+import {
+  BottomInset,
+  ResourceView,
+  Screen,
+  ScreenHeader,
+} from "../../components/ui";
 import { useUnitList } from "../../hooks/catalog/useUnitList";
 import { useResource } from "../../hooks/useResource";
 import type { CatalogScreenProps } from "../../navigation/catalogRoutes";

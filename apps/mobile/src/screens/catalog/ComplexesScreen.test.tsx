@@ -1,17 +1,13 @@
 import { buildComplex } from "@novosel/domain/testing";
 import { screen } from "@testing-library/react-native";
-import {
-  pressButton,
-  pressControl,
-  pullToRefresh,
-  typeText,
-} from "../../testing/catalog/catalogActions";
+import { pullToRefresh, typeText } from "../../testing/catalog/catalogActions";
 import {
   createCatalogTestBed,
   renderCatalog,
 } from "../../testing/catalog/catalogTestBed";
 import { renderStaffApp } from "../../testing/inspection/renderSignedInApp";
 import { relaunchApp, renderApp } from "../../testing/renderApp";
+import { pressButton, pressControl } from "../../testing/userActions";
 
 const COMPLEXES = [
   buildComplex(),

@@ -3,7 +3,6 @@ import {
   buildUnits,
   openTab,
   openUnit,
-  pressButton,
   renderUnitList,
   toggleSaved,
 } from "../../testing/catalog/catalogActions";
@@ -16,6 +15,7 @@ import {
   renderApp,
   reportNetworkState,
 } from "../../testing/renderApp";
+import { pressButton } from "../../testing/userActions";
 
 const [UNIT] = buildUnits({});
 const NOTICE =

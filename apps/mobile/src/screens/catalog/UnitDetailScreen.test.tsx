@@ -5,11 +5,11 @@ import {
   buildUnits,
   openUnit,
   openUnitList,
-  pressButton,
   renderUnitList,
   typeText,
 } from "../../testing/catalog/catalogActions";
 import { relaunchApp } from "../../testing/renderApp";
+import { pressButton } from "../../testing/userActions";
 
 async function renderUnit(unitFields = {}, complex = buildComplex()) {
   const [unit] = buildUnits({ price: 10_000_000, ...unitFields });

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { BottomInset } from "../../components/catalog/BottomInset";
 import { BrowseCatalogButton } from "../../components/catalog/BrowseCatalogButton";
 import { DetailSkeleton } from "../../components/catalog/DetailSkeleton";
 import { SaveButton } from "../../components/catalog/shortlist/SaveButton";
@@ -7,6 +6,7 @@ import { StorageFailureNotice } from "../../components/catalog/shortlist/Storage
 import { UnitActions } from "../../components/catalog/unitDetail/UnitActions";
 import { UnitOverview } from "../../components/catalog/unitDetail/UnitOverview";
 import {
+  BottomInset,
   EmptyState,
   IconButton,
   ResourceView,

@@ -4,11 +4,10 @@ import {
   buildUnits,
   listUnitNumbers,
   openUnit,
-  pressButton,
-  pressControl,
   renderUnitList,
   typeText,
 } from "../../testing/catalog/catalogActions";
+import { pressButton, pressControl } from "../../testing/userActions";
 
 const UNITS = buildUnits(
   { rooms: 1, areaM2: 40, floor: -1, completionQuarter: "2099-Q1" },

@@ -4,13 +4,12 @@ import {
   listUnitNumbers,
   openUnit,
   openUnitList,
-  pressButton,
-  pressControl,
   pullToRefresh,
   renderUnitList,
   typeText,
 } from "../../testing/catalog/catalogActions";
 import { relaunchApp } from "../../testing/renderApp";
+import { pressButton, pressControl } from "../../testing/userActions";
 
 const UNITS = buildUnits(
   { floor: 2 },

@@ -6,14 +6,13 @@ import {
   listUnitNumbers,
   openComplex,
   openUnitList,
-  pressButton,
-  pressControl,
   pullToRefresh,
   renderUnitList,
   toggleCompared,
 } from "../../testing/catalog/catalogActions";
 import { renderCatalog } from "../../testing/catalog/catalogTestBed";
 import { relaunchApp } from "../../testing/renderApp";
+import { pressButton, pressControl } from "../../testing/userActions";
 
 describe("a row", () => {
   it("shows the prices, rooms, area, floor and completion", async () => {

@@ -1,9 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   ALL_ITEMS_OK,
   buildStartedInspection,
-  pressButton,
-  selectOption,
 } from "../../testing/inspection/checklistFixtures";
 import { renderAppWithUnsentRemark } from "../../testing/inspection/renderAppWithUnsentRemark";
 import {
@@ -11,6 +9,7 @@ import {
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
 import { relaunchApp, reportNetworkState } from "../../testing/renderApp";
+import { pressButton, selectOption } from "../../testing/userActions";
 import { buildRemark } from "../../testing/workspace/builders";
 
 const CONFIRM = "Confirm and complete";
@@ -71,6 +70,21 @@ it("cannot be confirmed without a responsible person", async () => {
   expect(
     screen.getByText("Choose a responsible person to confirm"),
   ).toBeOnTheScreen();
+});
+
+it("takes no second confirmation while the first is being stored", async () => {
+  const { device } = await openCompletionOf();
+  await selectOption(RESPONSIBLE);
+  const { setItem } = device.storage;
+  let releaseWrites = () => {};
+  const release = new Promise<void>((resolve) => (releaseWrites = resolve));
+  device.storage.setItem = (key, value) =>
+    release.then(() => setItem(key, value));
+
+  await pressButton(CONFIRM);
+
+  expect(getConfirmButton()).toBeDisabled();
+  await act(async () => releaseWrites());
 });
 
 it("completes the inspection with the chosen responsible person", async () => {

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { BottomInset } from "../../components/inspection/BottomInset";
 import { CompletionForm } from "../../components/inspection/completion/CompletionForm";
 import { CompletionResult } from "../../components/inspection/completion/CompletionResult";
 import { InspectionUnavailable } from "../../components/inspection/InspectionPlaceholder";
-import { Screen, ScreenHeader } from "../../components/ui";
+import { BottomInset, Screen, ScreenHeader } from "../../components/ui";
 import { useFormatters } from "../../hooks/useFormatters";
 import { joinDetails } from "../../i18n/formatters";
 import type { RootScreenProps } from "../../navigation/rootStack";
@@ -23,9 +22,10 @@ export function CompleteInspectionScreen({
       return <InspectionUnavailable />;
     if (view.isEditable) return <CompletionForm view={view} />;
     return (
-      <BottomInset>
+      <>
         <CompletionResult view={view} />
-      </BottomInset>
+        <BottomInset />
+      </>
     );
   }
 

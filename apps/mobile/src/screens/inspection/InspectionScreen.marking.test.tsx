@@ -1,11 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { ItemStateControl } from "../../components/inspection/checklist/ItemStateControl";
-import {
-  buildStartedInspection,
-  pressButton,
-  selectOption,
-} from "../../testing/inspection/checklistFixtures";
+import { buildStartedInspection } from "../../testing/inspection/checklistFixtures";
 import { openChecklist } from "../../testing/inspection/renderSignedInApp";
+import { pressButton, selectOption } from "../../testing/userActions";
 import { buildRemark } from "../../testing/workspace/builders";
 import { createDeferred } from "../../testing/workspace/setUpWorkspace";
 

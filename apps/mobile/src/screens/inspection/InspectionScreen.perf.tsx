@@ -2,16 +2,14 @@ import { recordRenders } from "../../testing/renderLog";
 import { screen } from "@testing-library/react-native";
 import { measureRenders } from "reassure";
 import { App } from "../../App";
-import {
-  buildStartedInspection,
-  selectOption,
-} from "../../testing/inspection/checklistFixtures";
+import { buildStartedInspection } from "../../testing/inspection/checklistFixtures";
 import {
   createStaffTestBed,
   openInspection,
   storeSession,
 } from "../../testing/inspection/renderSignedInApp";
 import { setUpPhone, TEST_API_BASE_URL } from "../../testing/renderApp";
+import { selectOption } from "../../testing/userActions";
 import { buildLargeTemplate } from "../../testing/workspace/builders";
 
 it.each([60, 600])(

@@ -3,8 +3,6 @@ import {
   ALL_ITEMS_OK,
   buildCompletedInspection,
   buildStartedInspection,
-  pressButton,
-  selectOption,
 } from "../../testing/inspection/checklistFixtures";
 import {
   createStaffTestBed,
@@ -15,6 +13,8 @@ import {
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
 import { relaunchApp } from "../../testing/renderApp";
+import { spyOnListScrolling } from "../../testing/spyOnListScrolling";
+import { pressButton, selectOption } from "../../testing/userActions";
 import {
   buildInspectionDetail,
   buildInspectionUnit,
@@ -78,6 +78,16 @@ it("expands a collapsed section that holds the cause", async () => {
   await pressButton("Complete");
 
   expect(getItemRow("windows")).toHaveTextContent(/Not checked/);
+});
+
+it("scrolls to the cause's row after a section above it was expanded", async () => {
+  await openChecklist(buildStartedInspection({ walls: "ok", ceiling: "ok" }));
+  await pressButton(/2 of 2 checked/);
+  const getScrolledRow = spyOnListScrolling();
+
+  await pressButton("Complete");
+
+  expect(getScrolledRow()).toMatchObject({ itemId: "windows" });
 });
 
 it("removes the highlight once its cause is resolved", async () => {

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { BottomInset } from "../../components/inspection/BottomInset";
 import { Checklist } from "../../components/inspection/checklist/Checklist";
 import { ChecklistProgress } from "../../components/inspection/checklist/ChecklistProgress";
 import { InspectionNotice } from "../../components/inspection/checklist/InspectionNotice";
 import { UploadBadge } from "../../components/inspection/checklist/UploadBadge";
 import { InspectionPlaceholder } from "../../components/inspection/InspectionPlaceholder";
 import { ShareReportButton } from "../../components/inspection/ShareReportButton";
-import { Screen, ScreenHeader } from "../../components/ui";
+import { BottomInset, Screen, ScreenHeader } from "../../components/ui";
 import { useFormatters } from "../../hooks/useFormatters";
 import { joinDetails } from "../../i18n/formatters";
 import type { RootScreenProps } from "../../navigation/rootStack";
@@ -29,9 +28,9 @@ export function InspectionScreen({ route }: RootScreenProps<"Inspection">) {
     return (
       <Screen>
         <ScreenHeader title={t("inspection.checklist.title")} />
-        <BottomInset>
-          <InspectionPlaceholder load={load} onRetry={reload} />
-        </BottomInset>
+
+        <InspectionPlaceholder load={load} onRetry={reload} />
+        <BottomInset />
       </Screen>
     );
   }
@@ -39,7 +38,7 @@ export function InspectionScreen({ route }: RootScreenProps<"Inspection">) {
     <Screen>
       <ScreenHeader
         title={formatUnitTitle(unit)}
-        subtitle={joinDetails(unit.complexName, formatFloor(unit.floor))}
+        subtitle={joinDetails(formatFloor(unit.floor), unit.complexName)}
       >
         <UploadBadge inspectionId={inspectionId} />
         {isEditable && (

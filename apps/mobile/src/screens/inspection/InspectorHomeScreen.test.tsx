@@ -3,8 +3,6 @@ import {
   buildCompletedInspection,
   buildStartedInspection,
   identifyUnit,
-  pressButton,
-  selectOption,
 } from "../../testing/inspection/checklistFixtures";
 import {
   createStaffTestBed,
@@ -14,6 +12,7 @@ import {
   renderStaffApp,
 } from "../../testing/inspection/renderSignedInApp";
 import { relaunchApp } from "../../testing/renderApp";
+import { pressButton, selectOption } from "../../testing/userActions";
 import { buildInspectionDetail } from "../../testing/workspace/builders";
 import { buildErrorResponse } from "../../testing/workspace/fakeStaffApi";
 

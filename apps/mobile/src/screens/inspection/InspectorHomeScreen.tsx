@@ -10,16 +10,13 @@ import {
 import { SyncQueueButton } from "../../components/inspection/home/SyncQueueButton";
 import { PagedInspectionList } from "../../components/inspection/PagedInspectionList";
 import { useRefreshOnCompletion } from "../../components/inspection/useRefreshOnCompletion";
-import { RemarkDraftRestorer } from "../../components/remark/RemarkDraftRestorer";
 import { Screen, TabHeader } from "../../components/ui";
 import { useResource } from "../../hooks/useResource";
-import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { useWorkspace } from "../../store/workspace";
 
 export function InspectorHomeScreen() {
   const { t } = useTranslation();
   const { staffId } = useWorkspace();
-  const { isCompact } = useWindowLayout();
   const [selectedTab, setSelectedTab] = useState<HomeTab>("assigned");
   const stats = useResource(getStatsResource(staffId));
   useRefreshOnCompletion(stats.refresh);
@@ -34,7 +31,7 @@ export function InspectorHomeScreen() {
 
   return (
     <Screen>
-      <TabHeader title={t("common.tabs.inspections")} hasLogo={!isCompact}>
+      <TabHeader title={t("common.tabs.inspections")} hasLogo>
         <SyncQueueButton />
         <AccountButton />
       </TabHeader>
@@ -52,7 +49,6 @@ export function InspectorHomeScreen() {
           }}
         />
       )}
-      <RemarkDraftRestorer />
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import {
-  buildStartedInspection,
-  pressButton,
-} from "../../testing/inspection/checklistFixtures";
+import { buildStartedInspection } from "../../testing/inspection/checklistFixtures";
 import { renderAppWithUnsentRemark } from "../../testing/inspection/renderAppWithUnsentRemark";
 import { renderStaffApp } from "../../testing/inspection/renderSignedInApp";
+import { pressButton } from "../../testing/userActions";
 import { buildErrorResponse } from "../../testing/workspace/fakeStaffApi";
 import { createDeferred } from "../../testing/workspace/setUpWorkspace";
 

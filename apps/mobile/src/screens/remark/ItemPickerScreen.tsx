@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -10,6 +9,7 @@ import {
   commonStyles,
   EmptyMessage,
   Icon,
+  List,
   Screen,
   ScreenHeader,
   Text,
@@ -59,13 +59,13 @@ export function ItemPickerScreen({ route }: RootScreenProps<"ItemPicker">) {
         automaticOffset
         style={commonStyles.fill}
       >
-        <FlashList
+        <List
           data={rows}
           keyExtractor={({ kind, id }) => `${kind}/${id}`}
           getItemType={({ kind }) => kind}
-          keyboardShouldPersistTaps="handled"
+
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
+
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           ListEmptyComponent={
             <EmptyMessage

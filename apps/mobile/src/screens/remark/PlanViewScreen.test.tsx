@@ -1,13 +1,12 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import {
-  findButton,
   findDescription,
   openRemark,
-  pressButton,
   renderChecklist,
   typeDescription,
 } from "../../testing/remark/editorActions";
 import {
+  doubleTapSurface,
   layOutZoomSurface,
   panSurface,
   pinchSurface,
@@ -18,6 +17,7 @@ import {
   openInspection,
   renderSignedInApp,
 } from "../../testing/inspection/renderSignedInApp";
+import { findButton, pressButton } from "../../testing/userActions";
 import {
   buildInspectionUnit,
   buildRemark,
@@ -80,6 +80,16 @@ describe("placing a pin", () => {
     await tapSurface(VIEWPORT_CENTER);
 
     expect(await saveAndReadPin()).toEqual([0.25, 0.75]);
+  });
+
+  it("leaves the pin where it was after a double tap", async () => {
+    await renderPlacement([CENTERED_REMARK]);
+
+    await doubleTapSurface({ x: 166, y: 316 });
+
+    await waitFor(() =>
+      expect(queryPin("1")).toHaveStyle({ left: "50%", top: "50%" }),
+    );
   });
 
   it("ignores a tap beside the plan", async () => {
@@ -148,6 +158,15 @@ describe("browsing", () => {
         { itemId: "ceiling", planX: 0.25, planY: 0.75 },
       ]),
     );
+  });
+
+  it("marks no spot after a double tap", async () => {
+    await renderChecklist();
+    await openPlan("Plan");
+
+    await doubleTapSurface({ x: 166, y: 316 });
+
+    expect(queryPin("+")).toBeNull();
   });
 
   it("places no pin for another author's remark", async () => {

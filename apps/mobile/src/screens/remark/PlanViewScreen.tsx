@@ -65,13 +65,13 @@ export function PlanViewScreen({
     ? { ...currentPin, label: String(currentPin.number) }
     : newRemarkPoint && { ...newRemarkPoint, ...NEW_PIN };
 
-  function placePin(point: Point) {
+  function placePin(point: Point | null) {
     playHaptic("impact");
     if (draft)
       void runEdit(
         workspace.updateRemarkDraft(inspectionId, draft.remarkId, {
-          planX: point.x,
-          planY: point.y,
+          planX: point?.x ?? null,
+          planY: point?.y ?? null,
         }),
       );
     else setNewRemarkPoint(point);

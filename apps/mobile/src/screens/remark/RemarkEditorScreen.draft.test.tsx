@@ -6,9 +6,11 @@ import {
 } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Platform } from "react-native";
 import {
-  findButton,
+  openInspection,
+  renderStaffApp,
+} from "../../testing/inspection/renderSignedInApp";
+import {
   findDescription,
-  pressButton,
   readStoredText,
   renderNewRemark,
   startRemark,
@@ -16,6 +18,13 @@ import {
   waitForChecklist,
 } from "../../testing/remark/editorActions";
 import { relaunchApp, reportNetworkState } from "../../testing/renderApp";
+import {
+  findButton,
+  pressButton,
+  pressControl,
+  selectOption,
+} from "../../testing/userActions";
+import { buildStaff } from "../../testing/workspace/builders";
 
 async function goBackBySystem() {
   if (Platform.OS === "android")
@@ -86,6 +95,42 @@ describe("the draft", () => {
     jest.useRealTimers();
 
     expect(readStoredText(device)).toContain("Dent by the door");
+  });
+
+  it("is stored while the user types without a pause", async () => {
+    const { device } = await renderNewRemark();
+    jest.useFakeTimers({
+      doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+    });
+
+    for (const text of ["Dent", "Dent by", "Dent by the", "Dent by the door"]) {
+      await fireEventAsync.changeText(
+        screen.getByLabelText("Description"),
+        text,
+      );
+      await act(() => jest.advanceTimersByTimeAsync(300));
+    }
+    jest.useRealTimers();
+
+    expect(readStoredText(device)).toContain("Dent by");
+  });
+
+  it("reopens for a head, who starts on the Team tab", async () => {
+    const { device } = await renderStaffApp({
+      staffMembers: [buildStaff({ role: "head" })],
+    });
+    await pressControl("tab", "Inspections");
+    await openInspection();
+    await selectOption("Defect: Walls are even");
+    await startRemark();
+    await typeDescription("Dent by the door");
+    await waitFor(() =>
+      expect(readStoredText(device)).toContain("Dent by the door"),
+    );
+
+    await relaunchApp(device);
+
+    expect(await findDescription()).toHaveDisplayValue("Dent by the door");
   });
 
   it("reopens after the app was killed", async () => {

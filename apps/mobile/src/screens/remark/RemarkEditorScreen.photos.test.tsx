@@ -1,8 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import {
-  findButton,
   openRemark,
-  pressButton,
   queuePhotos,
   readStoredText,
   renderChecklist,
@@ -10,6 +8,7 @@ import {
   typeDescription,
 } from "../../testing/remark/editorActions";
 import { relaunchApp } from "../../testing/renderApp";
+import { findButton, pressButton } from "../../testing/userActions";
 import { buildRemark } from "../../testing/workspace/builders";
 
 function buildRemarkWithPhotos(photoCount: number) {

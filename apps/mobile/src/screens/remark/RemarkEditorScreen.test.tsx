@@ -2,11 +2,11 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import {
   findDescription,
   openRemark,
-  pressButton,
   renderChecklist,
   renderNewRemark,
   typeDescription,
 } from "../../testing/remark/editorActions";
+import { pressButton } from "../../testing/userActions";
 import {
   buildInspectionUnit,
   buildRemark,

@@ -26,15 +26,24 @@ export function RemarkEditorScreen({
 
   const content = draft ?? remark;
   const item = useItemView(inspectionId, content?.itemId ?? "");
-  const title = draft?.isNewRemark
-    ? t("remark.newTitle")
-    : t("remark.title", { number: content?.sequenceNumber ?? "" });
+
+  function formatTitle(): string {
+    if (!content) return t("remark.unnumberedTitle");
+    return draft?.isNewRemark
+      ? t("remark.newTitle")
+      : t("remark.title", { number: content.sequenceNumber });
+  }
+
   const openPlan = () =>
     navigation.navigate("PlanView", { inspectionId, remarkId });
 
   return (
     <Screen>
-      <ScreenHeader leadingAction="close" title={title} subtitle={item?.text} />
+      <ScreenHeader
+        leadingAction="close"
+        title={formatTitle()}
+        subtitle={item?.text}
+      />
       {draft && <RemarkForm draft={draft} onOpenPlan={openPlan} />}
       {!draft && remark && (
         <RemarkDetails remark={remark} onOpenPlan={openPlan} />

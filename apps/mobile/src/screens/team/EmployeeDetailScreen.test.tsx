@@ -4,9 +4,9 @@ import { findInspectionCard } from "../../testing/inspection/renderSignedInApp";
 import { buildStaffReward } from "../../testing/team/builders";
 import {
   createHeadTestBed,
-  pressButton,
   renderHeadApp,
 } from "../../testing/team/renderHeadApp";
+import { pressButton } from "../../testing/userActions";
 import { buildStaff } from "../../testing/workspace/builders";
 
 const INSPECTIONS_PATH =

@@ -8,9 +8,9 @@ import { relaunchApp } from "../../testing/renderApp";
 import { buildStaffReward, HEAD } from "../../testing/team/builders";
 import {
   createHeadTestBed,
-  pressButton,
   renderHeadApp,
 } from "../../testing/team/renderHeadApp";
+import { pressButton } from "../../testing/userActions";
 
 const findRow = () => screen.findByRole("button", { name: /^Anna Sokolova/ });
 

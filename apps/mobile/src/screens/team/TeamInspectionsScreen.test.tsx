@@ -5,9 +5,9 @@ import {
 } from "../../testing/inspection/renderSignedInApp";
 import {
   createHeadTestBed,
-  pressButton,
   renderHeadApp,
 } from "../../testing/team/renderHeadApp";
+import { pressButton } from "../../testing/userActions";
 import { buildStaff } from "../../testing/workspace/builders";
 
 const buildPath = (filter: string) =>

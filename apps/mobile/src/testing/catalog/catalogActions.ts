@@ -7,9 +7,8 @@ import {
   within,
 } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
+import { pressButton, pressControl } from "../userActions";
 import { renderCatalog } from "./catalogTestBed";
-
-type Name = string | RegExp;
 
 /** Numbers the units from 1, and unless overridden prices them at 1, 2, 3… million. */
 export function buildUnits(...overrides: Partial<Unit>[]): Unit[] {
@@ -20,14 +19,6 @@ export function buildUnits(...overrides: Partial<Unit>[]): Unit[] {
       ...fields,
     }),
   );
-}
-
-export async function pressControl(role: string, name: Name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(name: Name) {
-  return pressControl("button", name);
 }
 
 export function openTab(name: "Catalogue" | "Saved" | "Compare") {

@@ -1,5 +1,4 @@
 import type { InspectionDetail, ItemState } from "@novosel/domain";
-import { fireEventAsync, screen } from "@testing-library/react-native";
 import {
   buildInspectionDetail,
   buildInspectionUnit,
@@ -48,12 +47,4 @@ export function identifyUnit(unitNumber: number) {
     id: `inspection-${unitNumber}`,
     unit: buildInspectionUnit({ unitNumber: String(unitNumber) }),
   };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
-}
-
-export async function selectOption(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("radio", { name }));
 }

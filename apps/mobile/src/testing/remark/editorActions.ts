@@ -5,6 +5,7 @@ import {
   renderStaffApp,
 } from "../inspection/renderSignedInApp";
 import type { TestDevice } from "../renderApp";
+import { findButton, pressButton } from "../userActions";
 import { buildInspectionDetail } from "../workspace/builders";
 
 /** Opens an inspection whose item "Walls are even" is a defect. */
@@ -32,14 +33,6 @@ export async function renderNewRemark(
   const testBed = await renderChecklist([], overrides);
   await startRemark();
   return testBed;
-}
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole("button", { name });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await findButton(name));
 }
 
 export function findDescription() {

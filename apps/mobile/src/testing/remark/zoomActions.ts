@@ -31,8 +31,13 @@ async function fireGesture(testId: string, events: object[]) {
 export const tapSurface = (point: Point) =>
   fireGesture("zoom-tap", [point, point]);
 
-export const doubleTapSurface = (point: Point) =>
-  fireGesture("zoom-double-tap", [point, point]);
+/** Stops the clock, so that a slow machine does not separate the taps. */
+export async function doubleTapSurface(point: Point) {
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+  await tapSurface(point);
+  await tapSurface(point);
+  clock.mockRestore();
+}
 
 export function pinchSurface({ x: focalX, y: focalY }: Point, scale: number) {
   const start = { focalX, focalY, scale: 1 };

@@ -1,5 +1,5 @@
 import type { StaffReward } from "@novosel/domain";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
   createStaffTestBed,
   renderSignedInApp,
@@ -33,8 +33,4 @@ export async function renderHeadApp(
   await renderSignedInApp(testBed.device, HEAD, options);
   await screen.findByRole("button", { name: /^Anna Sokolova/ });
   return testBed;
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }

@@ -6,8 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import { spacing } from "../../../theme";
-import { EmptyMessage, LanguagePicker } from "../../ui";
-import { CatalogList } from "../CatalogList";
+import { EmptyMessage, LanguagePicker, List } from "../../ui";
 import { gridStyles } from "../gridStyles";
 import { ComplexCard } from "./ComplexCard";
 
@@ -45,7 +44,7 @@ export function ComplexList({ complexes, query, onRefresh }: ComplexListProps) {
     );
 
   return (
-    <CatalogList
+    <List
       ref={listRef}
       data={matches}
       renderItem={renderComplex}

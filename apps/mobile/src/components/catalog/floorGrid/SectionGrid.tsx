@@ -2,7 +2,7 @@ import { buildFloorGrid, type FloorGridRow, type Unit } from "@novosel/domain";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../../theme";
-import { CatalogList } from "../CatalogList";
+import { List } from "../../ui";
 import { HorizontalScrollArea } from "../HorizontalScrollArea";
 import { FloorRow } from "./FloorRow";
 import { useGridMetrics } from "./gridMetrics";
@@ -33,7 +33,7 @@ export function SectionGrid({
   return (
     <>
       <HorizontalScrollArea contentWidth={gridWidth}>
-        <CatalogList
+        <List
           testID="floor-grid"
           data={rows}
           keyExtractor={getRowKey}

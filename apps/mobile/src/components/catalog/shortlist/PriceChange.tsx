@@ -1,6 +1,4 @@
-import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../theme";
-import { commonStyles, Icon, Text } from "../../ui";
+import { StatusLabel } from "../../ui";
 
 interface PriceChangeProps {
   /** The current price less the earlier one. */
@@ -9,26 +7,9 @@ interface PriceChangeProps {
 }
 
 export function PriceChange({ difference, label }: PriceChangeProps) {
-  const color = difference < 0 ? "success" : "warning";
-  return (
-    <View style={styles.line}>
-      <Icon
-        name={difference < 0 ? "trending-down" : "trending-up"}
-        size={16}
-        color={color}
-      />
-      <Text
-        variant="caption"
-        weight="semibold"
-        color={color}
-        style={commonStyles.shrink}
-      >
-        {label}
-      </Text>
-    </View>
+  return difference < 0 ? (
+    <StatusLabel isSmall label={label} icon="trending-down" color="success" />
+  ) : (
+    <StatusLabel isSmall label={label} icon="trending-up" color="warning" />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: spacing.xs },
-});

@@ -3,7 +3,7 @@ import type { ComplexById } from "../../../hooks/catalog/useComplexById";
 import { useUndoableRemoval } from "../../../hooks/catalog/useUndoableRemoval";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import type { ShortlistEntry } from "../../../store/catalog/shortlist";
-import { CatalogList } from "../CatalogList";
+import { List } from "../../ui";
 import { gridStyles } from "../gridStyles";
 import { UnitRow } from "../UnitRow";
 
@@ -23,7 +23,7 @@ export function SavedUnitList({
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
 
   return (
-    <CatalogList
+    <List
       data={newestFirst}
       keyExtractor={({ unit }) => unit.id}
       renderItem={({ item: entry }) => (

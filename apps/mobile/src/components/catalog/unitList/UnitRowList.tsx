@@ -2,7 +2,7 @@ import type { Unit } from "@novosel/domain";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useLayoutEffect, useRef } from "react";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
-import { CatalogList } from "../CatalogList";
+import { List } from "../../ui";
 import { gridStyles } from "../gridStyles";
 import { UnitRow } from "../UnitRow";
 
@@ -36,7 +36,7 @@ export function UnitRowList({
   );
 
   return (
-    <CatalogList
+    <List
       ref={listRef}
       testID="unit-list"
       data={units}

@@ -1,11 +1,9 @@
 import type { TemplateSection } from "@novosel/domain";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { playHaptic } from "../../../device/haptics";
-import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
-import { ConfirmationSheet } from "../../ui";
+import { ConfirmationSheet, List } from "../../ui";
 import { BlockerSummary } from "./BlockerSummary";
 import { ChecklistActionBar } from "./ChecklistActionBar";
 import type { ChecklistRow } from "./checklistRows";
@@ -31,7 +29,6 @@ export const Checklist = memo(function Checklist({
 }: ChecklistProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pullToRefresh = usePullToRefresh(refresh);
   const {
     listRef,
     rows,
@@ -76,14 +73,14 @@ export const Checklist = memo(function Checklist({
 
   return (
     <>
-      <FlashList
+      <List
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...pullToRefresh}
+
+        onRefresh={refresh}
       />
       {shouldHighlightBlockers && (
         <BlockerSummary

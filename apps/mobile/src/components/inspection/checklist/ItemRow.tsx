@@ -7,8 +7,14 @@ import { useWindowLayout } from "../../../hooks/useWindowLayout";
 
 import { useItemView } from "../../../store/workspace";
 import { colors, sizes, spacing } from "../../../theme";
-import { Banner, commonStyles, Icon, Text, Touchable } from "../../ui";
-import { StatusLabel } from "../StatusLabel";
+import {
+  Banner,
+  commonStyles,
+  Icon,
+  StatusLabel,
+  Text,
+  Touchable,
+} from "../../ui";
 import { ItemRemarks } from "./ItemRemarks";
 import { ItemStateControl } from "./ItemStateControl";
 import type { MarkItem } from "./useChecklistActions";

@@ -5,8 +5,7 @@ import { playHaptic } from "../../../device/haptics";
 import { useEditFeedback } from "../../../hooks/useEditFeedback";
 import type { ItemView } from "../../../offline/view/types";
 import { useWorkspace } from "../../../store/workspace";
-import { useShowToast } from "../../ui";
-import { useConfirmation } from "../useConfirmation";
+import { useConfirmation, useShowToast } from "../../ui";
 import { useReadInspectionView } from "./useReadInspectionView";
 
 /** Returns the write, which never rejects, or null when the user must confirm first. */

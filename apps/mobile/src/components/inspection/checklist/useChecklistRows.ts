@@ -1,6 +1,6 @@
 import type { TemplateSection } from "@novosel/domain";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import {
   buildChecklistRows,
@@ -13,6 +13,11 @@ import { useToggleSet } from "./useToggleSet";
 
 /** Where a revealed item stops, as a fraction of the list's height. */
 const REVEAL_VIEW_POSITION = 0.25;
+
+interface ScrollTarget {
+  itemId: string;
+  rowIndex: number;
+}
 
 /** The checklist's rows, with its collapsed sections and the scrolling to completion blockers. */
 export function useChecklistRows(
@@ -27,28 +32,22 @@ export function useChecklistRows(
     return view ? findInitiallyCollapsedSectionIds(view) : new Set();
   });
   // An object, so that revealing the same item again scrolls again.
-  const [scrollTarget, setScrollTarget] = useState<{ itemId: string } | null>(
-    null,
-  );
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(null);
 
   const rows = useMemo(
     () => buildChecklistRows(sections, collapsedSectionIds),
     [sections, collapsedSectionIds],
   );
 
-  const scrollToItem = useEffectEvent((itemId: string) => {
-    const index = rows.findIndex(
-      (row) => row.kind === "item" && row.itemId === itemId,
-    );
+  // Not useEffectEvent: React 19.2 never updates it inside a memo component, such as Checklist.
+  useEffect(() => {
+    if (scrollTarget === null) return;
     void listRef.current?.scrollToIndex({
-      index,
+      index: scrollTarget.rowIndex,
       viewPosition: REVEAL_VIEW_POSITION,
       animated: !isMotionReduced,
     });
-  });
-  useEffect(() => {
-    if (scrollTarget) scrollToItem(scrollTarget.itemId);
-  }, [scrollTarget]);
+  }, [scrollTarget, isMotionReduced]);
 
   /** Expands and scrolls to a blocking item. Returns false when no item blocks completion. */
   function revealBlockingItem(position: "first" | "next"): boolean {
@@ -61,8 +60,12 @@ export function useChecklistRows(
     const item = items[previousIndex + 1] ?? items[0];
     if (!item) return false;
 
-    if (collapsedSectionIds.has(item.sectionId)) toggleSection(item.sectionId);
-    setScrollTarget({ itemId: item.id });
+    const nextCollapsedIds = new Set(collapsedSectionIds);
+    if (nextCollapsedIds.delete(item.sectionId)) toggleSection(item.sectionId);
+    const rowIndex = buildChecklistRows(sections, nextCollapsedIds).findIndex(
+      (row) => row.kind === "item" && row.itemId === item.id,
+    );
+    setScrollTarget({ itemId: item.id, rowIndex });
     return true;
   }
 

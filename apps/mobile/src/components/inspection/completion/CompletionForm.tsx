@@ -1,4 +1,5 @@
 import { getCompletionErrorCode } from "@novosel/domain";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { playHaptic } from "../../../device/haptics";
@@ -18,6 +19,7 @@ export function CompletionForm({ view }: { view: InspectionView }) {
   const workspace = useWorkspace();
   const runEdit = useEditFeedback();
   const { isTablet } = useWindowLayout();
+  const [isSaving, setIsSaving] = useState(false);
 
   const { id: inspectionId, responsibleCandidates } = view.inspection;
   // The remembered person may have left the team since.
@@ -34,9 +36,11 @@ export function CompletionForm({ view }: { view: InspectionView }) {
 
   async function confirmCompletion() {
     if (responsibleId === null) return;
+    setIsSaving(true);
     const isSaved = await runEdit(
       workspace.completeInspection(inspectionId, responsibleId),
     );
+    setIsSaving(false);
     if (isSaved) playHaptic("success");
   }
 
@@ -70,7 +74,8 @@ export function CompletionForm({ view }: { view: InspectionView }) {
           icon={canConfirm ? "checkmark-circle-outline" : "lock-closed"}
           size="large"
           isDisabled={!canConfirm}
-          onPress={confirmCompletion}
+          isBusy={isSaving}
+          onPress={() => void confirmCompletion()}
           style={commonStyles.fill}
         />
       </BottomBar>

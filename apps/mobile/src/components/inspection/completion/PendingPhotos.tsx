@@ -13,8 +13,8 @@ import {
   ProgressBar,
   Text,
   TextButton,
+  useConfirmation,
 } from "../../ui";
-import { useConfirmation } from "../useConfirmation";
 import { PendingPhotoRow } from "./PendingPhotoRow";
 
 /** The sync queue lists the rest. */

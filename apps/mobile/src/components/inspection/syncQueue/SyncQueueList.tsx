@@ -1,14 +1,17 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useEditFeedback } from "../../../hooks/useEditFeedback";
-import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import type { QueueEntry } from "../../../offline/view/types";
 import { useSyncQueue, useWorkspace } from "../../../store/workspace";
 import { spacing } from "../../../theme";
-import { ConfirmationSheet, EmptyState, Text } from "../../ui";
-import { useConfirmation } from "../useConfirmation";
+import {
+  ConfirmationSheet,
+  EmptyState,
+  List,
+  Text,
+  useConfirmation,
+} from "../../ui";
 import { FailedEntryCard } from "./FailedEntryCard";
 import { formatQueueEntryTitle } from "./queueEntryTitle";
 import { WaitingEntryRow } from "./WaitingEntryRow";
@@ -33,7 +36,6 @@ export function SyncQueueList() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const runEdit = useEditFeedback();
-  const pullToRefresh = usePullToRefresh(workspace.syncNow);
   const queue = useSyncQueue();
   const rows = useMemo(() => buildQueueRows(queue), [queue]);
   const discardConfirmation = useConfirmation((entry: QueueEntry) =>
@@ -75,15 +77,15 @@ export function SyncQueueList() {
           message={t("syncQueue.emptyMessage")}
         />
       ) : (
-        <FlashList
+        <List
           tabIndex={0}
           data={rows}
           renderItem={renderRow}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
-          maintainVisibleContentPosition={{ disabled: true }}
+
           contentContainerStyle={styles.content}
-          {...pullToRefresh}
+          onRefresh={workspace.syncNow}
         />
       )}
       <ConfirmationSheet

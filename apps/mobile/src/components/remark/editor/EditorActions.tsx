@@ -3,8 +3,13 @@ import { Keyboard, StyleSheet } from "react-native";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 import type { DraftView } from "../../../offline/view/types";
 import { spacing } from "../../../theme";
-import { BottomBar, Button, commonStyles, ConfirmationSheet } from "../../ui";
-import { useSheetState } from "./useSheetState";
+import {
+  BottomBar,
+  Button,
+  commonStyles,
+  ConfirmationSheet,
+  useSheetState,
+} from "../../ui";
 
 interface EditorActionsProps {
   draft: DraftView;

@@ -3,12 +3,13 @@ import { AppState } from "react-native";
 import type { DraftView } from "../../../offline/view/types";
 import { useWorkspace } from "../../../store/workspace";
 
-const PERSIST_DELAY_MS = 400;
+/** An interval, not a debounce, which would store nothing for as long as the user keeps typing. */
+const PERSIST_INTERVAL_MS = 500;
 
 /** Awaits a workspace write, shows its failure, and resolves to whether it succeeded. */
 export type RunWrite = (write: Promise<unknown>) => Promise<boolean>;
 
-/** Keeps the typed fields in memory, and stores them after a pause and when the app leaves the foreground. */
+/** Keeps the typed fields in memory, and stores them periodically and when the app leaves the foreground. */
 export function useDraftFields(draft: DraftView, runWrite: RunWrite) {
   const workspace = useWorkspace();
   const [text, setText] = useState(draft.text);
@@ -29,9 +30,10 @@ export function useDraftFields(draft: DraftView, runWrite: RunWrite) {
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => persistChanges(), PERSIST_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text, severity]);
+    if (isPersisted) return;
+    const timer = setInterval(() => persistChanges(), PERSIST_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isPersisted]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", () =>

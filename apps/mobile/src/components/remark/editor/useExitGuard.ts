@@ -7,7 +7,7 @@ import {
 } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { useSheetState } from "./useSheetState";
+import { useSheetState } from "../../ui";
 
 interface ExitGuardOptions {
   hasChanges: boolean;

@@ -1,8 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../../theme";
-import { Button, EmptyMessage, Sheet, TextButton } from "../../ui";
-import type { SheetState } from "../editor/useSheetState";
+import {
+  Button,
+  EmptyMessage,
+  Sheet,
+  type SheetState,
+  TextButton,
+} from "../../ui";
 
 interface CameraDeniedSheetProps {
   sheet: SheetState;

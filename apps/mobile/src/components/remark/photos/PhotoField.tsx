@@ -1,5 +1,4 @@
 import { MAX_PHOTOS_PER_REMARK } from "@novosel/domain";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { DraftView } from "../../../offline/view/types";
 import {
@@ -8,6 +7,7 @@ import {
   FormField,
   Picture,
   Text,
+  useConfirmation,
 } from "../../ui";
 import { AddPhotoTile } from "./AddPhotoTile";
 import { CameraDeniedSheet } from "./CameraDeniedSheet";
@@ -31,7 +31,7 @@ export function PhotoField({
 }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { imports, importPhotos, retryImport, removeImport } = photoImports;
-  const [removalPhotoId, setRemovalPhotoId] = useState<string | null>(null);
+  const removalConfirmation = useConfirmation(onRemove);
   const photoCount = draft.photoIds.length + imports.length;
   const freeSlotCount = MAX_PHOTOS_PER_REMARK - photoCount;
   const picker = usePhotoPicker({
@@ -39,11 +39,6 @@ export function PhotoField({
     persistDraft,
     onPick: (originalUris) => void importPhotos(originalUris),
   });
-
-  function confirmRemoval() {
-    if (removalPhotoId) onRemove(removalPhotoId);
-    setRemovalPhotoId(null);
-  }
 
   return (
     <FormField
@@ -54,7 +49,7 @@ export function PhotoField({
       <RemarkPhotoGrid
         inspectionId={draft.inspectionId}
         photoIds={draft.photoIds}
-        onRemove={setRemovalPhotoId}
+        onRemove={removalConfirmation.requestConfirmation}
       >
         {imports.map(({ originalUri, state }, index) => (
           <PhotoTile
@@ -96,13 +91,11 @@ export function PhotoField({
         onPickFromLibrary={picker.pickFromLibrary}
       />
       <ConfirmationSheet
-        isOpen={removalPhotoId !== null}
+        {...removalConfirmation.sheetProps}
         isDestructive
         title={t("remark.photos.removal.title")}
         message={t("remark.photos.removal.message")}
         confirmLabel={t("remark.photos.removal.confirm")}
-        onConfirm={confirmRemoval}
-        onCancel={() => setRemovalPhotoId(null)}
       />
     </FormField>
   );

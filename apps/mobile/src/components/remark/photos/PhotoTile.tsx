@@ -2,7 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, type ColorToken, radii, sizes, spacing } from "../../../theme";
-import { commonStyles, Icon, type IconName, Text, Touchable } from "../../ui";
+import {
+  commonStyles,
+  Icon,
+  type IconName,
+  StatusLabel,
+  Text,
+  Touchable,
+} from "../../ui";
 import { PhotoCell } from "./PhotoGrid";
 
 const STATE_MARKS = {
@@ -84,15 +91,7 @@ export function PhotoTile({
         )}
       </View>
       <View aria-hidden style={styles.state}>
-        <Icon name={icon} size={14} color={color} />
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={color}
-          style={commonStyles.shrink}
-        >
-          {stateLabel}
-        </Text>
+        <StatusLabel isSmall label={stateLabel} icon={icon} color={color} />
       </View>
     </PhotoCell>
   );
@@ -129,10 +128,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.scrimStrong,
   },
-  state: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    marginTop: spacing.xs,
-  },
+  state: { marginTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useServices } from "../../../services";
-import { useSheetState } from "../editor/useSheetState";
+import { useSheetState } from "../../ui";
 
 interface PhotoPickerOptions {
   freeSlotCount: number;

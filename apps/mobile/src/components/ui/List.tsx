@@ -10,24 +10,25 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 /** FlashList would otherwise keep the first visible row in place when the order changes. */
 const NO_POSITION_ANCHORING = { disabled: true };
 
-interface CatalogListProps<Item> extends Omit<
+interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
-  "onRefresh"
+  "onRefresh" | "refreshing"
 > {
   ref?: Ref<FlashListRef<Item>>;
-  onRefresh: () => Promise<unknown>;
+  /** Enables pull to refresh. Must not reject. */
+  onRefresh?: () => Promise<unknown>;
 }
 
-/** A FlashList with pull to refresh, for data that is reordered and shortened while it is shown. */
-export function CatalogList<Item>({
-  onRefresh,
-  ...props
-}: CatalogListProps<Item>) {
+/** A FlashList whose data may be reordered and shortened while it is shown. */
+export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
+  const pullToRefresh = usePullToRefresh(async () => onRefresh?.());
+
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       CellRendererComponent={ListCell}
-      {...usePullToRefresh(onRefresh)}
+      {...(onRefresh && pullToRefresh)}
       {...props}
     />
   );
@@ -45,6 +46,7 @@ function ListCell({ onLayout, ...props }: ViewProps) {
       currentHandler.current = undefined;
     };
   }, [onLayout]);
+
   return (
     <View {...props} onLayout={(event) => currentHandler.current?.(event)} />
   );
