@@ -14,6 +14,7 @@ import { openMediaStorage } from "./infra/media/openMediaStorage.ts";
 import { StartupError } from "./infra/startupError.ts";
 import { ExpiringAccessTokenService } from "./modules/authentication/accessToken.service.ts";
 
+const POOL_SIZE = 20;
 const QUERY_TIMEOUT_MS = 20_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -25,6 +26,7 @@ async function runServer(environment: Environment): Promise<void> {
   const { host, port } = parseListenAddress(environment);
 
   const database = connectDatabase(databaseUrl, {
+    poolSize: POOL_SIZE,
     timeoutMs: QUERY_TIMEOUT_MS,
   });
   await verifyDatabase(database, databaseUrl);

@@ -21,8 +21,8 @@ import type { SyncRequestDto } from "./dto/syncRequest.dto.ts";
 import type { Outcomes } from "./operationLog.ts";
 import { syncInspection } from "./syncInspection.ts";
 
-/** Below the pool size of 10, so that a burst of syncs leaves connections for reads. */
-const MAX_CONCURRENT_TRANSACTIONS = 6;
+/** Below the pool size of main.ts, so that a burst of syncs leaves connections for reads. */
+const MAX_CONCURRENT_TRANSACTIONS = 14;
 
 type ParsedOperation =
   | { id: string; operation: SyncOperation }
