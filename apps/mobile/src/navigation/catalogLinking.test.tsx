@@ -1,5 +1,5 @@
 import { buildComplex } from "@novosel/domain/testing";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import {
   buildUnits,
@@ -7,7 +7,7 @@ import {
   renderUnitList,
 } from "../testing/catalog/catalogActions";
 import { createCatalogTestBed } from "../testing/catalog/catalogTestBed";
-import { relaunchApp, renderApp } from "../testing/renderApp";
+import { receiveLink, relaunchApp, renderApp } from "../testing/renderApp";
 import { pressButton } from "../testing/userActions";
 
 const [UNIT] = buildUnits({});
@@ -21,11 +21,6 @@ async function launchFromLink(
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
   await renderApp(testBed.device);
   return testBed;
-}
-
-async function receiveLink(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  await act(async () => listener({ url }));
 }
 
 describe.each([

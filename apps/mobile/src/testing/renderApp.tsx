@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, render, screen } from "@testing-library/react-native";
 import type { AxiosAdapter } from "axios";
 import { getLocales, useLocales } from "expo-localization";
-import { Dimensions } from "react-native";
+import { Dimensions, Linking } from "react-native";
 import { App } from "../App";
 import { NativePager } from "../device/NativePager";
 import { createFakePhotoSource } from "./doubles/fakePhotoSource";
@@ -63,4 +63,9 @@ export async function reportNetworkState(isConnected: boolean) {
   await act(async () =>
     listener({ isConnected } as Parameters<typeof listener>[0]),
   );
+}
+
+export async function receiveLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(async () => listener({ url }));
 }

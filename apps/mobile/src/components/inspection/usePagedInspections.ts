@@ -6,7 +6,7 @@ import type { Resource } from "../../offline/cache/resource";
 import { useAppDispatch } from "../../store/hooks";
 import { resourceApi } from "../../store/resourceApi";
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 export type PageResourceGetter = (
   range: PageRange,

@@ -3,26 +3,28 @@ import { useEffect, useRef } from "react";
 import { useRemarkDrafts } from "../../store/workspace";
 
 /**
- * Closing the editor removes its draft, so a draft that exists while the tabs are focused
- * belongs to an editor that was interrupted: the app was killed, or the session expired.
+ * Closing the editor removes its draft, so a draft that exists when the tabs mount belongs to an
+ * editor that was interrupted: the app was killed, or the session expired.
  */
 export function RemarkDraftRestorer() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const drafts = useRemarkDrafts();
-  const seenRemarkIds = useRef(new Set<string>());
+  const interruptedIds = useRef(
+    new Set(drafts.map(({ remarkId }) => remarkId)),
+  );
 
   useEffect(() => {
-    const unseenDrafts = drafts.filter(
-      ({ remarkId }) => !seenRemarkIds.current.has(remarkId),
+    const interruptedDrafts = drafts.filter(({ remarkId }) =>
+      interruptedIds.current.has(remarkId),
     );
-    const [latestDraft] = unseenDrafts.sort((first, second) =>
+    const [latestDraft] = interruptedDrafts.sort((first, second) =>
       second.updatedAt.localeCompare(first.updatedAt),
     );
     if (!isFocused || !latestDraft) return;
 
     const { inspectionId, remarkId } = latestDraft;
-    seenRemarkIds.current.add(remarkId);
+    interruptedIds.current.delete(remarkId);
     navigation.navigate("Inspection", { inspectionId });
     navigation.navigate("RemarkEditor", { inspectionId, remarkId });
   }, [drafts, isFocused, navigation]);

@@ -1,3 +1,4 @@
+import { buildComplex } from "@novosel/domain/testing";
 import {
   act,
   fireEventAsync,
@@ -17,7 +18,11 @@ import {
   typeDescription,
   waitForChecklist,
 } from "../../testing/remark/editorActions";
-import { relaunchApp, reportNetworkState } from "../../testing/renderApp";
+import {
+  receiveLink,
+  relaunchApp,
+  reportNetworkState,
+} from "../../testing/renderApp";
 import {
   findButton,
   pressButton,
@@ -42,6 +47,16 @@ describe("leaving", () => {
     await pressButton("Close");
 
     expect(await waitForChecklist()).toBeOnTheScreen();
+  });
+
+  it("does not reopen an editor that a link closed", async () => {
+    await renderNewRemark();
+
+    await receiveLink(`novosel://complexes/${buildComplex().id}`);
+
+    expect(
+      screen.queryByRole("heading", { name: /New remark|^Remark/ }),
+    ).toBeNull();
   });
 
   it("keeps the text when the user declines to discard it", async () => {
