@@ -9,6 +9,11 @@ export interface Tap extends Point {
   time: number;
 }
 
+export function createTap(x: number, y: number): Tap {
+  "worklet";
+  return { x, y, time: Date.now() };
+}
+
 /** Gesture Handler's own double tap would hold every single tap back until it fails. */
 export function isDoubleTap(firstTap: Tap | null, secondTap: Tap): boolean {
   "worklet";

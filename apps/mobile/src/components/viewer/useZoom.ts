@@ -6,7 +6,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { isDoubleTap, type Tap } from "./doubleTap";
+import { createTap, isDoubleTap, type Tap } from "./doubleTap";
 import {
   clampTranslation,
   FITTED_TRANSFORM,
@@ -150,7 +150,7 @@ export function useZoom(
     .maxDuration(MAX_TAP_DURATION_MS)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
-      const currentTap = { x, y, time: Date.now() };
+      const currentTap = createTap(x, y);
       const imagePoint = toImagePoint(currentTap, getTransform(), layout);
       if (isDoubleTap(previousTap.get(), currentTap)) {
         previousTap.set(null);
