@@ -82,7 +82,8 @@ export default defineConfig(
         {
           selector:
             "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
-          message: "Text outside <Text> throws on a phone, also a single space.",
+          message:
+            "Text outside <Text> throws on a phone, also a single space.",
         },
         {
           selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
