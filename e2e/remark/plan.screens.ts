@@ -34,7 +34,7 @@ test("plan without pins", async ({
 
   await plan.tap({ x: 0.3, y: 0.4 });
   await expect(plan.getPin("+")).toBeVisible();
-  await captureScreen("plan-new-spot");
+  await captureScreen("plan-new-point");
 
   await editor.getButton(t("remark.plan.newRemarkHere")).click();
   const search = page.getByRole("textbox", {

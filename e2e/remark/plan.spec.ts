@@ -2,8 +2,11 @@ import { remarks } from "@novosel/database";
 import { eq } from "drizzle-orm";
 import { expect, SURFACES_ITEM, test } from "./test.ts";
 
-const SPOT = { x: 0.4, y: 0.72 };
-const NEAR_SPOT = { x: expect.closeTo(SPOT.x), y: expect.closeTo(SPOT.y) };
+const PIN_POINT = { x: 0.4, y: 0.72 };
+const NEAR_PIN_POINT = {
+  x: expect.closeTo(PIN_POINT.x),
+  y: expect.closeTo(PIN_POINT.y),
+};
 
 test.beforeEach(async ({ app, editor }) => {
   await app.signIn("inspector");
@@ -21,12 +24,12 @@ test("stores a pin placed while zoomed relative to the plan image", async ({
   await plan.openFromEditor();
 
   await plan.pinchOpen({ x: 0.45, y: 0.7 });
-  await plan.tap(SPOT);
+  await plan.tap(PIN_POINT);
   await expect(plan.getPin(6)).toBeVisible();
 
   await expect
     .poll(() => plan.measurePin(6))
-    .toEqual({ ...NEAR_SPOT, size: 32 });
+    .toEqual({ ...NEAR_PIN_POINT, size: 32 });
   await plan.confirmPin();
   await editor.save();
   await expect
@@ -36,7 +39,7 @@ test("stores a pin placed while zoomed relative to the plan image", async ({
         .from(remarks)
         .where(eq(remarks.text, text)),
     )
-    .toEqual([NEAR_SPOT]);
+    .toEqual([NEAR_PIN_POINT]);
 });
 
 test("opens a remark from its pin", async ({ editor, plan }) => {
@@ -47,14 +50,14 @@ test("opens a remark from its pin", async ({ editor, plan }) => {
   await expect(editor.description).toHaveValue("Damp stain on the ceiling");
 });
 
-test("starts a remark from a spot on the plan", async ({ editor, plan }) => {
+test("starts a remark from a point on the plan", async ({ editor, plan }) => {
   await plan.openFromChecklist();
 
-  await plan.tap(SPOT);
+  await plan.tap(PIN_POINT);
   await editor.getButton("New remark here").click();
   await editor.getButton("Seals let no draught through").click();
   await editor.describe("Draught at the balcony door");
   await editor.save();
 
-  await expect.poll(() => plan.measurePin(6)).toMatchObject(NEAR_SPOT);
+  await expect.poll(() => plan.measurePin(6)).toMatchObject(NEAR_PIN_POINT);
 });

@@ -1,6 +1,6 @@
 import { expect, SURFACES_ITEM, test } from "./test.ts";
 
-test("shows two remarks on one item, and a pin at the tapped spot", async ({
+test("shows two remarks on one item, and a pin at the tapped point", async ({
   app,
   editor,
   plan,

@@ -54,7 +54,7 @@ export function findPinAt(
       (pin.x - point.x) * zoomedPlanSize.width,
       (pin.y - point.y) * zoomedPlanSize.height,
     );
-    // Of two pins on one spot, the later one is drawn on top.
+    // Of two pins on one point, the later one is drawn on top.
     if (distance <= nearestDistance) {
       nearestPin = pin;
       nearestDistance = distance;

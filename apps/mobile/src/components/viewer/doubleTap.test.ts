@@ -2,7 +2,7 @@ import { isDoubleTap } from "./doubleTap";
 
 const FIRST_TAP = { x: 100, y: 100, time: 0 };
 
-it("joins two quick taps on one spot", () => {
+it("joins two quick taps on one point", () => {
   expect(isDoubleTap(FIRST_TAP, { x: 110, y: 90, time: 300 })).toBe(true);
 });
 

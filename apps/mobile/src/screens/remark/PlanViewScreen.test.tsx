@@ -64,7 +64,7 @@ describe("placing a pin", () => {
     };
   }
 
-  it("stores the tapped spot as fractions of the image", async () => {
+  it("stores the tapped point as fractions of the image", async () => {
     const saveAndReadPin = await renderPlacement();
 
     await tapSurface({ x: 166, y: 316 });
@@ -143,7 +143,7 @@ describe("browsing", () => {
     expect(await findButton(/^Remark \d:/)).toHaveAccessibleName(/^Remark 1:/);
   });
 
-  it("starts a remark for the chosen item at a tapped spot", async () => {
+  it("starts a remark for the chosen item at a tapped point", async () => {
     const { listServerRemarks } = await renderChecklist();
     await openPlan("Plan");
 
@@ -160,7 +160,7 @@ describe("browsing", () => {
     );
   });
 
-  it("marks no spot after a double tap", async () => {
+  it("marks no point after a double tap", async () => {
     await renderChecklist();
     await openPlan("Plan");
 
