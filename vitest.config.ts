@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
@@ -10,6 +11,8 @@ export default defineConfig({
     ],
     // Loading Nest and Drizzle again for each file would double the run. No test mocks a module.
     isolate: false,
+    // Every worker holds connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

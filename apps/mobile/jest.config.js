@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const PACKAGES_TO_TRANSFORM = [
   "react-native",
   "@react-native",
@@ -14,6 +16,8 @@ const PACKAGES_TO_TRANSFORM = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 8),
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
