@@ -22,7 +22,7 @@ export function PinMarker({
 }: PinMarkerProps) {
   const { fill, numeral } = severityColors[severity];
   return (
-    <View style={styles.marker}>
+    <View style={[commonStyles.centered, styles.marker]}>
       {isCurrent && (
         <>
           <View
@@ -35,17 +35,20 @@ export function PinMarker({
           <View style={[styles.halo, { borderColor: colors[fill] }]} />
         </>
       )}
-      <SeverityShape severity={severity} size={PIN_SIZE} hasOutline />
-      <View style={[StyleSheet.absoluteFill, commonStyles.centered]}>
-        <Text
-          variant={LABEL_VARIANTS[label.length - 1]}
-          weight="bold"
-          color={numeral}
-          allowFontScaling={false}
-        >
-          {label}
-        </Text>
-      </View>
+      <SeverityShape
+        severity={severity}
+        size={PIN_SIZE}
+        hasOutline
+        style={StyleSheet.absoluteFill}
+      />
+      <Text
+        variant={LABEL_VARIANTS[label.length - 1]}
+        weight="bold"
+        color={numeral}
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Severity } from "@novosel/domain";
-import { View } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors, severityColors } from "../../theme";
 
@@ -16,23 +16,29 @@ interface SeverityShapeProps {
   size: number;
   /** Sets the shape off from the lines of a plan. */
   hasOutline?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function SeverityShape({
   severity,
   size,
   hasOutline = false,
+  style,
 }: SeverityShapeProps) {
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 32 32">
-        <Path
-          d={OUTLINES[severity]}
-          fill={colors[severityColors[severity].fill]}
-          stroke={colors.surface}
-          strokeWidth={hasOutline ? 2 : 0}
-        />
-      </Svg>
-    </View>
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 32 32"
+      style={style}
+      aria-hidden
+    >
+      <Path
+        d={OUTLINES[severity]}
+        fill={colors[severityColors[severity].fill]}
+        stroke={colors.surface}
+        strokeWidth={hasOutline ? 2 : 0}
+      />
+    </Svg>
   );
 }

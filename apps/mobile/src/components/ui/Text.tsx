@@ -1,7 +1,7 @@
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
-  type TextStyle,
+  StyleSheet,
 } from "react-native";
 import {
   colors,
@@ -17,7 +17,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorToken;
-  align?: TextStyle["textAlign"];
+  align?: keyof typeof alignmentStyles;
 }
 
 export function Text({
@@ -32,12 +32,33 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && alignmentStyles[align],
         style,
       ]}
       {...props}
     />
   );
 }
+
+/** Created once, because a list renders hundreds of texts at a time. */
+function createTokenStyles(
+  property: "color" | "fontFamily",
+  tokens: Record<string, string>,
+) {
+  const entries = Object.entries(tokens).map(
+    ([name, value]) => [name, { [property]: value }] as const,
+  );
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+const variantStyles = StyleSheet.create(textVariants);
+const colorStyles = createTokenStyles("color", colors);
+const weightStyles = createTokenStyles("fontFamily", fontFamilies);
+const alignmentStyles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
