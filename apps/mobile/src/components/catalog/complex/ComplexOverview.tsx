@@ -7,7 +7,7 @@ import {
 } from "@novosel/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
+import { RefreshControl, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import type { ResourceState } from "../../../hooks/useResource";
@@ -28,7 +28,8 @@ import { ComplexTopBar } from "./ComplexTopBar";
 import { RoomGroupList } from "./RoomGroupList";
 
 const GALLERY_ASPECT_RATIO = 390 / 260;
-const MAX_GALLERY_HEIGHT = 440;
+/** Of the window's height, so that a short phone shows prices without scrolling. */
+const MAX_GALLERY_FRACTION = 1 / 3;
 
 interface ComplexOverviewProps {
   complex: Complex;
@@ -49,6 +50,7 @@ export function ComplexOverview({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { contentWidth } = useWindowLayout();
+  const { height: windowHeight } = useWindowDimensions();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [selectedType, setSelectedType] = useState<UnitType | null>(null);
@@ -58,7 +60,7 @@ export function ComplexOverview({
     typeCounts.find(({ type }) => type === selectedType) ?? typeCounts[0];
   const photoHeight = Math.min(
     contentWidth / GALLERY_ASPECT_RATIO,
-    MAX_GALLERY_HEIGHT,
+    windowHeight * MAX_GALLERY_FRACTION,
   );
 
   return (
