@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { installAirplaneMode } from "./airplaneMode";
 import "./coveredScreens.css";
 import { createPreviewDevice } from "./createPreviewDevice";
+import { suppressEmulatedClicks } from "./emulatedClicks";
 import { getApiBaseUrl, storeQuerySettings } from "./settings";
 import { PreviewShell } from "./shell/PreviewShell";
 
@@ -18,6 +19,7 @@ if (isDesktopWindow) {
   registerRootComponent(() => <PreviewShell apiBaseUrl={apiBaseUrl} />);
 } else {
   installAirplaneMode();
+  suppressEmulatedClicks();
   const device = createPreviewDevice();
   registerRootComponent(() => <App apiBaseUrl={apiBaseUrl} device={device} />);
 }
