@@ -1,6 +1,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import type { z } from "zod";
+import { prioritizeValueWrites } from "../../offline/priorityStorage";
 import type { Services } from "../../services";
 import type { AppStore, RootState } from "../createStore";
 import { mortgageFormChanged, mortgageFormSchema } from "./mortgageSlice";
@@ -55,10 +56,9 @@ async function persistRecord<Value>(
   }: RecordDefinition<Value>,
 ): Promise<void> {
   const record = new StoredRecord(
-    device.storage,
+    prioritizeValueWrites(device.storage, () => responseCache.evictAll()),
     `catalog/${recordName}`,
     schema,
-    () => responseCache.evictAll(),
   );
   const setStatus = (changes: Partial<RecordStatus>) =>
     void store.dispatch(recordStatusChanged({ recordName, changes }));

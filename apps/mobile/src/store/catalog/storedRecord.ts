@@ -24,7 +24,6 @@ export class StoredRecord<Value> {
     private readonly storage: KeyValueStorage,
     private readonly key: string,
     private readonly schema: z.ZodType<Value>,
-    private readonly evictCache: () => Promise<void>,
   ) {}
 
   /** Copies invalid text to a backup key. Rejects when the storage fails, and then a write is unsafe. */
@@ -43,7 +42,7 @@ export class StoredRecord<Value> {
   /** Writes complete in the order of the calls. */
   write(content: RecordContent<Value>): Promise<void> {
     return this.mutex.runExclusive(() =>
-      this.setItem(
+      this.storage.setItem(
         this.key,
         JSON.stringify({ formatVersion: FORMAT_VERSION, ...content }),
       ),
@@ -55,16 +54,7 @@ export class StoredRecord<Value> {
       const backupKey = `${this.key}/unreadable/${index}`;
       const backupText = await this.storage.getItem(backupKey);
       if (backupText === text) return;
-      if (backupText === null) return this.setItem(backupKey, text);
-    }
-  }
-
-  private async setItem(key: string, text: string): Promise<void> {
-    try {
-      await this.storage.setItem(key, text);
-    } catch {
-      await this.evictCache();
-      await this.storage.setItem(key, text);
+      if (backupText === null) return this.storage.setItem(backupKey, text);
     }
   }
 }

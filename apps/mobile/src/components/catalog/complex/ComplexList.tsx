@@ -50,7 +50,6 @@ export function ComplexList({ complexes, query, onRefresh }: ComplexListProps) {
       renderItem={renderComplex}
       keyExtractor={(complex) => complex.id}
       numColumns={columnCount}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={gridStyles.list}
       ListEmptyComponent={emptyMessage}
